@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="ar" dir="rtl">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f6f3ed;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #161a26;
+        }
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>يحتاج التطبيق إلى تفعيل جافاسكربت في المتصفح.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
