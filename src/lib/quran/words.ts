@@ -1,0 +1,17 @@
+import { arabicDigits } from '@/lib/arabic/digits';
+import { itemAt } from '@/lib/content/itemAt';
+import { refOf, type AyahId } from './structure';
+
+/** The mushaf's text, one string an ayah. It is shown byte for byte, and only in the Quran font. */
+export type MushafText = readonly string[];
+
+export const QUARTER_SIGN = '۞\u00a0';
+
+/** An ayah's words. Every word index in the app counts these; the quarter sign is not a word. */
+export const wordsOf = (ayahText: string): string[] => ayahText.replace(QUARTER_SIGN, '').split(/[ \u00a0]/);
+
+/** What follows an ayah's last word. The Quran font draws the digits inside an ornament. */
+export const ayahEnding = (id: AyahId): string => `\u00a0${arabicDigits(refOf(id).ayah)}`;
+
+/** An ayah with its number, for the Quran font. */
+export const numberedAyah = (text: MushafText, id: AyahId): string => itemAt(text, id) + ayahEnding(id);

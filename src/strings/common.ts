@@ -1,0 +1,31 @@
+import { arabicDigits } from '@/lib/arabic/digits';
+
+export const common = {
+  appName: 'رفيق المسلم',
+  tabs: { home: 'الرئيسية', quran: 'القرآن', adhkar: 'الأذكار', listen: 'استماع', more: 'المزيد' },
+  back: 'رجوع',
+  close: 'إغلاق',
+  cancel: 'إلغاء',
+  undo: 'تراجع',
+  retry: 'أعد المحاولة',
+  previous: 'السابق',
+  next: 'التالي',
+  dismissNotice: 'إخفاء الرسالة',
+  clearField: 'امسح النص',
+  loading: 'جارٍ التحميل',
+  loadFailed: 'تعذّر فتح هذا المحتوى',
+  copy: 'نسخ',
+  share: 'مشاركة',
+  copied: 'تم النسخ',
+  copyFailed: 'تعذّر النسخ. حاول مرة أخرى.',
+  shareFailed: 'تعذّرت المشاركة. حاول مرة أخرى.',
+  saveFailed: 'تعذّر حفظ آخر تغيير. تأكد من وجود مساحة فارغة في الجهاز.',
+  readFailed: 'تعذّرت قراءة بعض بياناتك المحفوظة، وهي باقية كما هي.',
+  increase: (what: string) => `زيادة ${what}`,
+  decrease: (what: string) => `إنقاص ${what}`,
+  outOf: (done: number, total: number) => `${arabicDigits(done)} من ${arabicDigits(total)}`,
+  /** Joins short facts on one line. A middle dot would be read as the digit zero. */
+  facts: (...facts: string[]) => facts.join('، '),
+  notFound: { title: 'هذه الصفحة غير موجودة', hint: 'ربما كان في الرابط خطأ.', goHome: 'إلى الرئيسية' },
+  crash: { title: 'حدث خطأ غير متوقع', hint: 'بياناتك المحفوظة لم تتأثر.' },
+};
