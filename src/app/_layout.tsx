@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { PrayerServices } from '@/components/prayer/PrayerServices';
+import { AppFrame } from '@/components/shell/AppFrame';
+import { Themed } from '@/components/shell/Themed';
+import { useLaunch } from '@/components/shell/useLaunch';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+const PAGE = { headerShown: false } as const;
+
+const SHEET = {
+  ...PAGE,
+  // Contained, so that notices and the mini player stay above it.
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export default function RootLayout() {
+  if (!useLaunch()) return null;
+  return (
+    <Themed>
+      <AppFrame>
+        <Stack screenOptions={({ route }) => (route.name.startsWith('sheet/') ? SHEET : PAGE)} />
+        <PrayerServices />
+      </AppFrame>
+    </Themed>
+  );
+}

@@ -1,0 +1,3 @@
+export function PrayerServices() {
+  return null;
+}

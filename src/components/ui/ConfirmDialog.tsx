@@ -1,0 +1,66 @@
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
+import { common } from '@/strings/common';
+import { useTheme } from '@/theme/appearance';
+import { corner, gap } from '@/theme/metrics';
+import { Button } from './Button';
+import { RightToLeft } from './RightToLeft';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  destructive?: boolean;
+}
+
+const pending = createStore<(Question & { resolve: (confirmed: boolean) => void }) | null>(() => null);
+
+/** Asks in the app's own dialog, since `Alert` does nothing in a browser. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  pending.getState()?.resolve(false);
+  return new Promise((resolve) => pending.setState({ ...question, resolve }, true));
+}
+
+function answer(confirmed: boolean) {
+  pending.getState()?.resolve(confirmed);
+  pending.setState(null, true);
+}
+
+export function ConfirmDialog() {
+  const colors = useTheme();
+  const question = useStore(pending);
+  if (!question) return null;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => answer(false)}>
+      <RightToLeft style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <View style={[styles.dialog, { backgroundColor: colors.card }]}>
+          <Text role="heading" variant="heading">
+            {question.title}
+          </Text>
+          <ScrollView>
+            <Text tone="textSecondary">{question.body}</Text>
+          </ScrollView>
+          <Button
+            kind={question.destructive ? 'danger' : 'filled'}
+            label={question.confirmLabel}
+            onPress={() => answer(true)}
+          />
+          <Button kind="plain" label={common.cancel} onPress={() => answer(false)} />
+        </View>
+      </RightToLeft>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: gap[24] },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    gap: gap[12],
+    padding: gap[20],
+    borderRadius: corner.panel,
+  },
+});

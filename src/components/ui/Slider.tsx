@@ -1,0 +1,26 @@
+import NativeSlider, { type SliderProps } from '@react-native-community/slider';
+import { Platform, StyleSheet } from 'react-native';
+import { useTheme } from '@/theme/appearance';
+import { size } from '@/theme/metrics';
+
+export function Slider({ label, style, ...props }: SliderProps & { label: string }) {
+  const colors = useTheme();
+  return (
+    <NativeSlider
+      {...props}
+      aria-label={label}
+      aria-valuemin={props.minimumValue}
+      aria-valuemax={props.maximumValue}
+      aria-valuenow={props.value}
+      // The phones' sliders follow right-to-left themselves.
+      inverted={Platform.OS === 'web'}
+      tapToSeek
+      minimumTrackTintColor={colors.action}
+      maximumTrackTintColor={colors.control}
+      thumbTintColor={colors.action}
+      style={[styles.slider, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: size.target } });
