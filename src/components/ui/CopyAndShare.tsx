@@ -4,11 +4,17 @@ import { shareText } from '@/lib/device/shareText';
 import { common } from '@/strings/common';
 import { IconButton } from './IconButton';
 
-export function CopyAndShare({ getText }: { getText: () => string }) {
+interface CopyAndShareProps {
+  getText: () => string;
+  /** For a screen with more than one thing to copy. */
+  labels?: { copy: string; share: string };
+}
+
+export function CopyAndShare({ getText, labels = common }: CopyAndShareProps) {
   return (
     <View style={styles.pair}>
-      <IconButton icon="copy-outline" label={common.copy} onPress={() => void copyText(getText())} />
-      <IconButton icon="share-social-outline" label={common.share} onPress={() => void shareText(getText())} />
+      <IconButton icon="copy-outline" label={labels.copy} onPress={() => void copyText(getText())} />
+      <IconButton icon="share-social-outline" label={labels.share} onPress={() => void shareText(getText())} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { refOf, type AyahId } from './structure';
+import { refOf, type AyahId, type AyahRef } from './structure';
 
 /** The reader at an ayah. `markedWords` are word indexes to keep marked, as for a search hit. */
 export function ayahLink(id: AyahId, markedWords: readonly number[] = []) {
@@ -8,3 +8,9 @@ export function ayahLink(id: AyahId, markedWords: readonly number[] = []) {
 }
 
 export const pageLink = (page: number) => `/quran/page/${page}` as const;
+
+/** The reader at a saved place, which inside a long ayah is one of its words. */
+export function placeLink({ surah, ayah, word = 0 }: AyahRef & { word?: number }) {
+  const within = word > 0 ? `&word=${word}` : '';
+  return `/quran/${surah}?ayah=${ayah}${within}` as const;
+}

@@ -15,3 +15,20 @@ export const ayahEnding = (id: AyahId): string => `\u00a0${arabicDigits(refOf(id
 
 /** An ayah with its number, for the Quran font. */
 export const numberedAyah = (text: MushafText, id: AyahId): string => itemAt(text, id) + ayahEnding(id);
+
+/** An ayah's words as they are drawn: any quarter sign stays with the first, and the number with the last. */
+export function drawnWordsOf(text: MushafText, id: AyahId, numbered = true): string[] {
+  const ayahText = itemAt(text, id);
+  const words = wordsOf(ayahText);
+  if (ayahText.startsWith(QUARTER_SIGN)) words[0] = QUARTER_SIGN + itemAt(words, 0);
+  if (numbered) words[words.length - 1] += ayahEnding(id);
+  return words;
+}
+
+// Above these surahs the print joins the basmala to the ب that ends the surah before.
+const BASMALA_WITH_SHADDA = [95, 97];
+
+export function basmalaAbove(text: MushafText, surah: number): string {
+  const basmala = itemAt(text, 0);
+  return BASMALA_WITH_SHADDA.includes(surah) ? basmala.replace('ب', 'ب\u0651') : basmala;
+}

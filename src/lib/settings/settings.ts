@@ -6,7 +6,7 @@ import { BACKGROUND_IDS } from '@/theme/colors';
 export const QURAN_FONT_PT = { min: 18, max: 40, usual: 26 } as const;
 export const INTERFACE_SCALES = [0.9, 1, 1.15, 1.3] as const;
 
-export const clampFontPt = (size: number) => Math.min(QURAN_FONT_PT.max, Math.max(QURAN_FONT_PT.min, Math.round(size)));
+const clampFontPt = (size: number) => Math.min(QURAN_FONT_PT.max, Math.max(QURAN_FONT_PT.min, Math.round(size)));
 
 const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
@@ -35,3 +35,8 @@ export const settings = defineEntry<Settings>('settings', settingsSchema, {
 
 export const changeSettings = (changes: Partial<Settings>) =>
   settings.update((current) => ({ ...current, ...changes }));
+
+export function setQuranFontPt(size: number): void {
+  const quranFontPt = clampFontPt(size);
+  settings.update((current) => (current.quranFontPt === quranFontPt ? current : { ...current, quranFontPt }));
+}
