@@ -15,6 +15,7 @@ const RIWAYAT = {
 };
 
 const recording = ({ style, riwaya }: Reciter) => common.facts(STYLES[style], RIWAYAT[riwaya]);
+const reciter = (entry: Reciter) => `${entry.name} (${recording(entry)})`;
 
 export const listen = {
   sectionsLabel: 'أقسام الاستماع',
@@ -25,11 +26,11 @@ export const listen = {
   needsConnection: 'يحتاج إلى اتصال',
 
   recording,
+  reciter,
   byAyah: 'آية بآية',
   preferred: 'قارئك المفضّل',
   prefer: 'اجعله قارئي المفضّل',
-  standIn: (reciter: Reciter) =>
-    `لا يتوفر هذا التسجيل آية بآية، فالتلاوة بصوت ${reciter.name} (${recording(reciter)}).`,
+  standIn: (entry: Reciter) => `لا يتوفر هذا التسجيل آية بآية، فالتلاوة بصوت ${reciter(entry)}.`,
   surah: (name: string) => `سورة ${name}`,
   ayah: (number: number) => `الآية ${arabicDigits(number)}`,
   basmala: 'البسملة',
@@ -55,6 +56,7 @@ export const listen = {
     play: 'تشغيل',
     pause: 'إيقاف مؤقت',
     stop: 'إنهاء الاستماع',
+    onAir: 'بث مباشر',
     position: 'موضع التلاوة',
     noConnection: 'لا يوجد اتصال',
     noConnectionHint: 'تحقق من الإنترنت ثم أعد المحاولة.',

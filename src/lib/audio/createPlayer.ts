@@ -46,7 +46,12 @@ export function createPlayer(output: AudioOutput, source: StreamSource) {
     play,
     pause: stream.pause,
     resume: stream.resume,
-    seek: stream.seek,
+
+    seek(seconds: number) {
+      const position = Math.max(0, Math.min(seconds, stream.progress.getState().duration));
+      stream.moveTo(position);
+      output.seek(position);
+    },
 
     /** Plays a track that is still being looked up, unless another choice is made first. Says whether it did. */
     async playWhenFound(lookup: Promise<Track>): Promise<boolean> {

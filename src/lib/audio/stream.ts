@@ -142,11 +142,10 @@ export function createStream(output: MediaOutput, source: StreamSource, { onHear
       setStatus('playing');
     },
 
-    seek(seconds: number) {
-      const position = Math.max(0, Math.min(seconds, progress.getState().duration));
+    /** Notes a seek, which is where a retry starts and from when a stall is counted. */
+    moveTo(position: number) {
       progress.setState({ position });
       progressedAt = Date.now();
-      if (connection?.opened) output.seek(position);
     },
 
     /** Lets go of the file but keeps the track, ready to play again from its start. */

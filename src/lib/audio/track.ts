@@ -30,10 +30,13 @@ export const surahTrack = (reciter: Reciter, surah: number): Track =>
 export const ayahOfTrack = (track: Track | undefined): AyahId | undefined =>
   track && 'ayah' in track ? track.ayah : undefined;
 
-export function surahOfTrack(track: Track): number | undefined {
-  if (track.kind === 'station') return undefined;
-  return track.kind === 'surah' ? track.surah : surahOf(track.ayah).number;
+function listingOf(track: Track): string {
+  if (track.kind === 'station') return track.station.id;
+  return `${track.reciter.id}/${track.kind === 'surah' ? track.surah : surahOf(track.ayah).number}`;
 }
+
+/** Whether two tracks are one row of a list: the same station, or the same surah of one recording. */
+export const sameListing = (a: Track, b: Track): boolean => listingOf(a) === listingOf(b);
 
 /** Where the previous (−1) and next (1) buttons lead. */
 export function neighbour(track: Track, step: -1 | 1): Track | undefined {

@@ -32,12 +32,12 @@ export interface MediaOutput {
   read(): MediaReading;
   play(): void;
   pause(): void;
-  seek(seconds: number): void;
   /** Stops the download too. */
   close(): void;
 }
 
 export interface AudioOutput extends MediaOutput {
+  seek(seconds: number): void;
   /** Fetches the file that will be opened next. */
   prefetch(url: string): Promise<void>;
 }
