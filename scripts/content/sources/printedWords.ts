@@ -22,8 +22,8 @@ export interface PrintedAyah {
 }
 
 // By ayah, the index of the word that the source joins to the next one, or splits in two.
-const JOINED: Record<string, number> = { '2:181': 2, '8:6': 3, '13:37': 7, '37:130': 2 };
-const SPLIT: Record<string, number> = { '15:7': 0, '27:20': 3, '36:22': 0 };
+export const JOINED: Record<string, number> = { '2:181': 2, '8:6': 3, '13:37': 7, '37:130': 2 };
+export const SPLIT: Record<string, number> = { '15:7': 0, '27:20': 3, '36:22': 0 };
 
 function align(key: string, source: SourceWord[]): AlignedWord[] {
   const words = source.map((word) => ({ ...word, sharesGloss: false }));
