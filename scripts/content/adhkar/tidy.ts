@@ -30,4 +30,8 @@ export function tidyText(text: string): string {
     .replace(/^«([^«»]+)»(\.?)$/, '$1$2');
 }
 
-export const tidyTitle = (title: string) => tidySpacing(withoutTatweel(title.normalize('NFKC')).replace(/\p{M}/gu, ''));
+export function tidyTitle(title: string): string {
+  const letters = withoutTatweel(title.normalize('NFKC')).replace(/\p{M}/gu, '');
+  // One title has the ligature of «تر» in place of the near-identical one of «نز».
+  return tidySpacing(letters).replace('مترلا', 'منزلا');
+}

@@ -4,7 +4,9 @@ import { dateKeySchema, type DateKey } from '@/lib/time/dateKey';
 
 export const GOAL_LIMITS = { pages: 604, prayers: 5, tasbih: 100_000 } as const;
 
-export type GoalKind = keyof typeof GOAL_LIMITS;
+export const GOAL_KINDS = ['prayers', 'pages', 'tasbih'] as const;
+
+export type GoalKind = (typeof GOAL_KINDS)[number];
 export type Goals = Record<GoalKind, number>;
 
 const DEFAULT_GOALS: Goals = { pages: 4, prayers: 5, tasbih: 100 };
@@ -20,4 +22,13 @@ export const goalHistory = defineEntry<GoalHistory>('goals', z.record(dateKeySch
 export function goalsOn(history: GoalHistory, date: DateKey): Goals {
   const since = Object.keys(history).reduce((latest, from) => (from <= date && from > latest ? from : latest), '');
   return history[since] ?? DEFAULT_GOALS;
+}
+
+export function setGoal(date: DateKey, kind: GoalKind, goal: number): void {
+  goalHistory.update((history) => {
+    // Travelling west can put the date before an earlier change, which would then undo this one.
+    const dates = [date, ...Object.keys(history).filter((from) => from > date)];
+    const changed = dates.map((from) => [from, { ...goalsOn(history, from), [kind]: goal }] as const);
+    return { ...history, ...Object.fromEntries(changed) };
+  });
 }

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { AYAH_COUNT, firstAyahOfPage, PAGE_COUNT, pageStarts } from '@/lib/quran/structure';
 import { defineDailyLog } from '@/lib/storage/dailyLog';
 import type { DateKey } from '@/lib/time/dateKey';
+import { distinctList } from './distinctList';
 
 const readingDaySchema = z.object({
-  pages: z.array(z.int().min(1).max(PAGE_COUNT)).max(PAGE_COUNT),
+  pages: distinctList(z.int().min(1).max(PAGE_COUNT)),
   ayahsRead: z.int().min(0).max(AYAH_COUNT),
 });
 

@@ -1,0 +1,1 @@
+export { PhraseSheet as default } from '@/components/tasbih/PhraseSheet';

@@ -1,0 +1,1 @@
+export { TargetSheet as default } from '@/components/tasbih/TargetSheet';
