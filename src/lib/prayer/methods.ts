@@ -1,4 +1,4 @@
-import type { TimeName } from './prayers';
+import { byTimeName, type TimeName } from './prayers';
 
 export const MADHABS = ['shafi', 'hanafi'] as const;
 
@@ -15,18 +15,30 @@ export interface Method {
   margins?: Partial<Record<TimeName, number>>;
   /** The Moonsighting Committee bounds twilight by season and latitude. */
   seasonal?: true;
-  roundsUp?: true;
+  /** Where its timetable does not take the nearest minute. */
+  rounding?: Partial<Record<TimeName, 'ceil' | 'floor'>>;
   /** The countries where it is the default. */
   countries: string[];
 }
 
 const TABLE = {
   mwl: { fajr: 18, isha: 17, margins: { dhuhr: 1 }, countries: [] },
-  ummAlQura: { fajr: 18.5, isha: { minutes: 90, inRamadan: 120 }, countries: ['SA'] },
+  ummAlQura: {
+    fajr: 18.5,
+    isha: { minutes: 90, inRamadan: 120 },
+    rounding: { fajr: 'ceil', sunrise: 'floor', dhuhr: 'ceil', asr: 'ceil', isha: 'ceil' },
+    countries: ['SA'],
+  },
   egypt: { fajr: 19.5, isha: 17.5, countries: ['EG'] },
   uae: { fajr: 18.2, isha: 18.2, margins: { sunrise: -3, dhuhr: 3, asr: 1, maghrib: 3 }, countries: ['AE'] },
   kuwait: { fajr: 18, isha: 17.5, countries: ['KW'] },
-  qatar: { fajr: 18, isha: { minutes: 90 }, margins: { fajr: -1, maghrib: 2, isha: 2 }, countries: ['QA'] },
+  qatar: {
+    fajr: 18,
+    isha: { minutes: 90 },
+    margins: { fajr: -1, maghrib: 2, isha: 2 },
+    rounding: { isha: 'ceil' },
+    countries: ['QA'],
+  },
   bahrain: {
     fajr: 18,
     isha: 18,
@@ -69,7 +81,13 @@ const TABLE = {
     margins: { fajr: 2, sunrise: -1, dhuhr: 3, asr: 2, maghrib: 1, isha: 1 },
     countries: ['MY'],
   },
-  singapore: { fajr: 20, isha: 18, margins: { dhuhr: 1 }, roundsUp: true, countries: ['SG'] },
+  singapore: {
+    fajr: 20,
+    isha: 18,
+    margins: { dhuhr: 1, maghrib: 1 },
+    rounding: byTimeName(() => 'ceil' as const),
+    countries: ['SG'],
+  },
   moonsighting: {
     fajr: 18,
     isha: 18,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { placeSchema } from '@/lib/places/place';
 import { defineEntry } from '@/lib/storage/entry';
 import { MADHABS, METHOD_IDS } from './methods';
-import { byTimeName, PRAYERS } from './prayers';
+import { byTimeName, NO_OFFSETS, PRAYERS, type TimeName } from './prayers';
 
 export const MAX_OFFSET = 30;
 
@@ -30,9 +30,12 @@ export const prayerSettings = defineEntry<PrayerSettings>('prayer', prayerSettin
   position: null,
   method: null,
   madhab: null,
-  offsets: byTimeName(() => 0),
+  offsets: NO_OFFSETS,
   alerts: [],
 });
 
 export const changePrayerSettings = (changes: Partial<PrayerSettings>) =>
   prayerSettings.update((current) => ({ ...current, ...changes }));
+
+export const setOffset = (name: TimeName, minutes: number) =>
+  prayerSettings.update((current) => ({ ...current, offsets: { ...current.offsets, [name]: minutes } }));

@@ -10,3 +10,7 @@ export type TimeName = (typeof TIME_NAMES)[number];
 export function byTimeName<T>(valueOf: (name: TimeName) => T): Record<TimeName, T> {
   return Object.fromEntries(TIME_NAMES.map((name) => [name, valueOf(name)])) as Record<TimeName, T>;
 }
+
+export const NO_OFFSETS = byTimeName(() => 0);
+
+export const shiftedTimes = (offsets: Record<TimeName, number>) => TIME_NAMES.filter((name) => offsets[name] !== 0);

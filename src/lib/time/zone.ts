@@ -57,3 +57,8 @@ export const dateIn = (moment: number, zone: string): DateKey => wallTime(moment
 
 /** `17:05` */
 export const clockIn = (moment: number, zone: string): string => wallTime(moment, zone).slice(11, 16);
+
+export const isSameZone = (one: string, other: string): boolean =>
+  (OLDER_NAMES[one] ?? one) === (OLDER_NAMES[other] ?? other);
+
+export const deviceZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
