@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { homeText } from '@/strings/home';
+import { gap } from '@/theme/metrics';
+
+const SHORTCUTS = [
+  { name: 'prayer', icon: 'time-outline' },
+  { name: 'qibla', icon: 'compass-outline' },
+  { name: 'tasbih', icon: 'radio-button-on-outline' },
+  { name: 'adhkar', icon: 'sunny-outline' },
+  { name: 'stats', icon: 'stats-chart-outline' },
+  { name: 'learn', icon: 'school-outline' },
+] as const;
+
+export function Shortcuts() {
+  return (
+    <Card>
+      <View style={styles.grid}>
+        {SHORTCUTS.map(({ name, icon }) => (
+          <Touchable key={name} onPress={() => router.navigate(`/${name}`)} style={styles.shortcut}>
+            <Icon name={icon} size={26} tone="action" />
+            <Text variant="caption" align="center">
+              {homeText.shortcuts[name]}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: gap[4] },
+  shortcut: { width: '33.33%', alignItems: 'center', gap: gap[4], paddingVertical: gap[12] },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { layout } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/lib/time/useToday';
+import { useDailyProgress } from '@/lib/tracking/useDailyProgress';
+import { common } from '@/strings/common';
+import { homeText } from '@/strings/home';
+import { gap } from '@/theme/metrics';
+import { PrayerChecklist } from './PrayerChecklist';
+
+function Progress({ label, done, goal }: { label: string; done: number; goal: number }) {
+  return (
+    <View style={styles.progress}>
+      <View style={layout.row}>
+        <Text variant="secondary" style={layout.fill}>
+          {label}
+        </Text>
+        <Text variant="secondary" tone="textSecondary">
+          {common.outOf(done, goal)}
+        </Text>
+      </View>
+      <ProgressBar label={label} done={done} goal={goal} />
+    </View>
+  );
+}
+
+/** The day's prayers, wird and tasbih, by the device's date as every log is. */
+export function TodayCard() {
+  const today = useToday();
+  const { pages, tasbih } = useDailyProgress(today);
+  return (
+    <Card title={homeText.today}>
+      <PrayerChecklist date={today} />
+      <Progress label={homeText.wird} {...pages} />
+      <Progress label={homeText.tasbih} {...tasbih} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { ...layout.margins, gap: gap[4], paddingBottom: gap[16] } });

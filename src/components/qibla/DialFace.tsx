@@ -1,0 +1,45 @@
+import { WithSkia } from '@/components/ui/WithSkia';
+import { RADIANS_PER_DEGREE } from '@/lib/places/distance';
+import { useTheme } from '@/theme/appearance';
+
+const TICK_ANGLES = Array.from({ length: 24 }, (_, at) => at * 15);
+const KAABA_SIDE = 26;
+
+interface DialFaceProps {
+  diameter: number;
+  bearing: number;
+  aligned: boolean;
+}
+
+/** The dial with north at its top, and a needle towards the Kaaba. */
+export function DialFace({ diameter, bearing, aligned }: DialFaceProps) {
+  const colors = useTheme();
+  const radius = diameter / 2;
+  const centre = { x: radius, y: radius };
+  const below = (depth: number) => ({ x: radius, y: depth });
+  const turned = (degrees: number) => ({ origin: centre, transform: [{ rotate: degrees * RADIANS_PER_DEGREE }] });
+  const accent = aligned ? colors.success : colors.current;
+  const kaaba = { x: radius - KAABA_SIDE / 2, y: radius * 0.36, width: KAABA_SIDE };
+
+  return (
+    <WithSkia>
+      {({ Canvas, Circle, Group, Line, Rect, RoundedRect }) => (
+        <Canvas style={{ width: diameter, height: diameter }}>
+          <Circle c={centre} r={radius - 2} color={aligned ? colors.successTint : colors.card} />
+          <Circle c={centre} r={radius - 2} style="stroke" strokeWidth={2} color={aligned ? accent : colors.outline} />
+          {TICK_ANGLES.map((angle) => (
+            <Group key={angle} {...turned(angle)}>
+              <Line p1={below(7)} p2={below(angle % 90 === 0 ? 19 : 13)} strokeWidth={2} color={colors.control} />
+            </Group>
+          ))}
+          <Group {...turned(bearing)}>
+            <Line p1={centre} p2={below(kaaba.y + KAABA_SIDE)} strokeWidth={3} color={accent} />
+            <RoundedRect {...kaaba} height={KAABA_SIDE} r={3} color={accent} />
+            <Rect {...kaaba} y={kaaba.y + 6} height={3} color={colors.card} />
+          </Group>
+          <Circle c={centre} r={6} color={accent} />
+        </Canvas>
+      )}
+    </WithSkia>
+  );
+}
