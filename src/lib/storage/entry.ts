@@ -62,10 +62,14 @@ export function defineEntry<T>(key: string, schema: ZodType<T>, defaults: T): En
   function save() {
     unsaved.delete(save);
     if (!store.getState().loaded) return void load().catch(() => reportUnsaved(save));
-    // The damaged original is set aside before it is first overwritten.
-    const items = [...(damagedText === undefined ? [] : [{ key: `damaged/${key}`, text: damagedText }]), itemOf(get())];
+    writeValue().catch(() => reportUnsaved(save));
+  }
+
+  async function writeValue() {
+    // The damaged original is overwritten only once it has been set aside.
+    if (damagedText !== undefined) await write({ key: `damaged/${key}`, text: damagedText });
     damagedText = undefined;
-    Promise.all(items.map(write)).catch(() => reportUnsaved(save));
+    await write(itemOf(get()));
   }
 
   function adoptIfKnown(replaced: boolean) {

@@ -17,16 +17,21 @@ interface Contents {
 
 let contents: Contents | undefined;
 let opening: Promise<Contents> | undefined;
+let lastReplacement: Promise<unknown> = Promise.resolve();
 const listeners = new Set<(replaced: boolean) => void>();
 
 const generationOf = (storedKey: string) => Number(/^(\d+)\//.exec(storedKey)?.[1] ?? NaN);
 const withoutGeneration = (storedKey: string) => storedKey.slice(storedKey.indexOf('/') + 1);
+const isMarker = (storedKey: string) => storedKey === `${generationOf(storedKey)}/${MARKER}`;
 
 async function removeGenerationsBut(kept: number, storedKeys?: readonly string[]): Promise<void> {
   const stale = (storedKeys ?? (await AsyncStorage.getAllKeys())).filter(
     (key) => generationOf(key) >= 0 && generationOf(key) !== kept,
   );
-  if (stale.length > 0) await AsyncStorage.multiRemove(stale);
+  // Markers go first, so that a half-removed generation is never taken for a whole one.
+  for (const keys of [stale.filter(isMarker), stale.filter((key) => !isMarker(key))]) {
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  }
 }
 
 // Leftovers only take up room, and the next launch tries again.
@@ -35,7 +40,7 @@ const tidy = (kept: number, storedKeys?: readonly string[]) =>
 
 async function readContents(readNow: (key: string) => boolean): Promise<Contents> {
   const storedKeys = await AsyncStorage.getAllKeys();
-  const generation = Math.max(0, ...storedKeys.filter((key) => /^\d+\/complete$/.test(key)).map(generationOf));
+  const generation = Math.max(0, ...storedKeys.filter(isMarker).map(generationOf));
   const current = storedKeys.filter((key) => generationOf(key) === generation);
   const texts: Contents['texts'] = new Map(current.map((key) => [withoutGeneration(key), undefined]));
 
@@ -87,8 +92,7 @@ export async function keysStartingWith(prefix: string): Promise<string[]> {
   return [...(await open()).texts.keys()].filter((key) => key.startsWith(prefix));
 }
 
-/** Replaces all stored data with `items`, or rejects and changes nothing. */
-export async function replaceEverything(items: readonly StoredItem[]): Promise<void> {
+async function writeNextGeneration(items: readonly StoredItem[]): Promise<void> {
   const previous = (await open()).generation;
   const generation = previous + 1;
   try {
@@ -102,4 +106,12 @@ export async function replaceEverything(items: readonly StoredItem[]): Promise<v
   contents = { generation, texts: new Map(items.map(({ key, text }) => [key, text])) };
   listeners.forEach((listener) => listener(true));
   await tidy(generation);
+}
+
+/** Replaces all stored data with `items`, or rejects and changes nothing. */
+export function replaceEverything(items: readonly StoredItem[]): Promise<void> {
+  // One at a time, or two would fill the same generation.
+  const replacement = lastReplacement.then(() => writeNextGeneration(items));
+  lastReplacement = replacement.catch(() => undefined);
+  return replacement;
 }

@@ -8,11 +8,15 @@ function soundParts(schema: z.core.$ZodType, value: unknown, fallback: unknown):
     return value.filter((item) => z.safeParse(schema.element, item).success);
   }
   if (schema instanceof z.ZodRecord && isRecord(value)) {
-    return Object.fromEntries(Object.entries(value).filter(([key, item]) => schema.safeParse({ [key]: item }).success));
+    const entries = Object.entries(value)
+      .filter(([key]) => z.safeParse(schema.keyType, key).success)
+      .map(([key, item]) => [key, salvage(schema.valueType, item, undefined)] as const);
+    return Object.fromEntries(entries.filter(([, item]) => item !== undefined));
   }
-  if (schema instanceof z.ZodObject && isRecord(value) && isRecord(fallback)) {
+  if (schema instanceof z.ZodObject && isRecord(value)) {
+    const defaults = isRecord(fallback) ? fallback : {};
     const fields = Object.entries<z.core.$ZodType>(schema.shape);
-    return Object.fromEntries(fields.map(([key, field]) => [key, salvage(field, value[key], fallback[key])]));
+    return Object.fromEntries(fields.map(([key, field]) => [key, salvage(field, value[key], defaults[key])]));
   }
   return fallback;
 }
