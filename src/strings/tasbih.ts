@@ -22,5 +22,5 @@ export const tasbihText = {
   rounds: (count: number) => `الدورات المكتملة: ${arabicDigits(count)}`,
   tapToCount: 'اضغط هنا للعدّ',
   reset: 'تصفير عدّ اليوم',
-  wasReset: 'صُفِّر عدّ اليوم، والإجمالي باقٍ',
+  undoReset: 'تراجع عن التصفير',
 };

@@ -1,6 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
@@ -8,13 +7,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { arabicDigits } from '@/lib/arabic/digits';
 import { useScreenAwake } from '@/lib/device/useScreenAwake';
-import { showNotice } from '@/lib/notices/notices';
 import { useLoggedDay, useStored } from '@/lib/storage/useStored';
-import { today, useToday } from '@/lib/time/useToday';
-import { resetSession, tasbih } from '@/lib/tracking/tasbih';
+import { useToday } from '@/lib/time/useToday';
+import { tasbih } from '@/lib/tracking/tasbih';
 import { tasbihCount, tasbihLog } from '@/lib/tracking/tasbihLog';
-import { common } from '@/strings/common';
 import { tasbihText } from '@/strings/tasbih';
+import { ResetButton } from './ResetButton';
 import { TapArea } from './TapArea';
 
 function Figure({ label, value, testID }: { label: string; value: number; testID: string }) {
@@ -30,11 +28,10 @@ function Figure({ label, value, testID }: { label: string; value: number; testID
   );
 }
 
-const reset = () => showNotice(tasbihText.wasReset, { label: common.undo, run: resetSession(today()) });
-
 export function TasbihScreen() {
   const { phrase, target, totalCount } = useStored(tasbih);
-  const day = useLoggedDay(tasbihLog, useToday());
+  const date = useToday();
+  const day = useLoggedDay(tasbihLog, date);
   const count = tasbihCount(day);
   useScreenAwake(useIsFocused());
 
@@ -47,7 +44,7 @@ export function TasbihScreen() {
           <Figure testID="tasbih-today" label={tasbihText.today} value={count} />
           <Figure testID="tasbih-total" label={tasbihText.total} value={totalCount} />
         </View>
-        <Button testID="tasbih-reset" icon="refresh" label={tasbihText.reset} disabled={count === 0} onPress={reset} />
+        <ResetButton key={date} date={date} count={count} />
       </Card>
       <Card>
         <Row
