@@ -20,7 +20,10 @@ function Word({ text, gloss, look }: WordProps) {
   const fontSize = useStored(settings, ({ quranFontPt }) => quranFontPt);
   const recited = look === 'recited';
   return (
-    <View testID={recited ? 'recited-word' : 'word'} style={[styles.word, recited && { backgroundColor: colors.currentTint }]}>
+    <View
+      testID={recited ? 'recited-word' : 'word'}
+      style={[styles.word, recited && { backgroundColor: colors.currentTint }]}
+    >
       <Text
         variant="quran"
         tone={TONES[look]}
@@ -56,7 +59,7 @@ export function PhraseRow({ phrase, words, recitedWord, onLayout }: PhraseRowPro
         ))}
       </View>
       {phrase.meaning && (
-        <Text testID="meaning" variant="prose" tone="textSecondary" style={styles.meaning}>
+        <Text testID="meaning" tone="textSecondary" style={styles.meaning}>
           {phrase.meaning}
         </Text>
       )}
