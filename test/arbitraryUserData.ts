@@ -25,7 +25,10 @@ export function arbitraryUserData(base) {
     bookmarks: fc.array(fc.record(ayah)),
     recentSearches: fc.array(anyText),
     listening: varying('listening', {
-      favourites: fc.array(fc.record({ type: fc.constantFrom('surah', 'reciter'), refId: anyText, createdAt: moment })),
+      preferredReciterId: anyText,
+      favourites: fc.array(
+        fc.record({ type: fc.constantFrom('surah', 'reciter', 'station'), refId: anyText, createdAt: moment }),
+      ),
     }),
     goals: byDate(fc.record({ pages: between(1, 604), prayers: between(1, 5), tasbih: between(1, 100_000) })),
     tasbih: varying('tasbih', { target: between(1, 100_000), totalCount: fc.maxSafeNat() }),
