@@ -22,6 +22,7 @@ test.each([
   ['Windows line ends', TEXT.replaceAll('\n', '\r\n')],
   ['tabs and unescaped Arabic', JSON.stringify(FILE, null, '\t')],
   ['its fields in another order', JSON.stringify({ ...DATA, exportedAt, version, app })],
+  ['a time in the local zone', TEXT.replace('2026-12-30T21:59:59.999Z', '2026-12-31 03:29:59.999+05:30')],
   ['an unknown field', edited({ comment: 'mine' })],
 ])('a file saved again with %s is the same', async (_, text) => {
   expect((await read(text)).data).toEqual(DATA);

@@ -63,10 +63,19 @@ function validate(json: unknown): Backup | Refusal {
   return fitsStore(items) ? { exportedAt: head.exportedAt, data: data as UserData, items } : { reason: 'wouldNotFit' };
 }
 
+const zonedTimeSchema = z.iso.datetime({ offset: true });
+
+/** Some JSON tools rewrite times in the local zone. They are the same moments, so they go back to UTC. */
+function withTimesInUtc(key: string, value: unknown): unknown {
+  if (!key.endsWith('At') || typeof value !== 'string' || /T.*Z$/.test(value)) return value;
+  const { data: time } = zonedTimeSchema.safeParse(value.replace(' ', 'T'));
+  return time ? new Date(time).toISOString() : value;
+}
+
 function parseBackup(text: string): Backup | Refusal {
   let json: unknown;
   try {
-    json = JSON.parse(text);
+    json = JSON.parse(text, withTimesInUtc);
   } catch {
     const wasOurs = text.includes(`"${APP}"`) || `{"app":"${APP}"`.startsWith(text);
     return { reason: wasOurs ? 'truncated' : 'foreign' };
