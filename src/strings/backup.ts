@@ -57,12 +57,12 @@ export const backupText = {
   question: (exportedOn: DateKey, summary: Summary) => ({
     title: 'استعادة هذه النسخة؟',
     body: [
+      'ستحلّ محلّ كل بياناتك الحالية، ولا يمكن التراجع عن ذلك.',
+      '',
       `نسخة ${fullDate(exportedOn)}، وفيها مع الإعدادات والأهداف:`,
       ...Object.entries(SUMMARY_LABELS).map(
         ([key, label]) => `${label}: ${arabicDigits(summary[key as keyof Summary])}`,
       ),
-      '',
-      'ستحلّ محلّ كل بياناتك الحالية، ولا يمكن التراجع عن ذلك.',
     ].join('\n'),
     confirmLabel: 'استبدل بياناتي',
   }),

@@ -21,7 +21,7 @@ function BarText({ period, start, done, goal }: Total & { period: Period }) {
       <Text variant="smallest" tone="textSecondary" align="center" maxFontSizeMultiplier={1}>
         {statsText.barLabel(period, start)}
       </Text>
-      <Text variant="label" align="center" maxFontSizeMultiplier={1}>
+      <Text variant="smallest" align="center" maxFontSizeMultiplier={1}>
         {statsText.barValue(done)}
       </Text>
     </View>

@@ -28,5 +28,6 @@ export function previewOf(parts: readonly DhikrPart[]): string {
     .flatMap((part) => (isQuran(part) ? citationsOf([part]).map((name) => `[${name}]`) : part.text))
     .join(' ')
     .split(' ');
-  return words.slice(0, PREVIEW_WORDS).join(' ') + (words.length > PREVIEW_WORDS ? '…' : '');
+  const opening = words.slice(0, PREVIEW_WORDS).join(' ');
+  return words.length > PREVIEW_WORDS ? opening.replace(/[،.]?$/, '…') : opening;
 }
