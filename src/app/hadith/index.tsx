@@ -1,0 +1,5 @@
+import { HadithPage } from '@/components/hadith/HadithPage';
+
+export default function HadithIndexRoute() {
+  return <HadithPage path={[]} />;
+}

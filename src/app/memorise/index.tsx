@@ -1,0 +1,1 @@
+export { MemoriseSetup as default } from '@/components/quiz/MemoriseSetup';

@@ -1,0 +1,1 @@
+export { QuizSetup as default } from '@/components/quiz/QuizSetup';

@@ -1,0 +1,60 @@
+import { router, type Href } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '@/components/ui/layout';
+import { List } from '@/components/ui/List';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { arabicDigits } from '@/lib/arabic/digits';
+import type { Article } from '@/lib/learn/articles';
+import { gap } from '@/theme/metrics';
+import { Blocks } from './Blocks';
+import { ShareArticle } from './ShareArticle';
+
+interface ContentsScreenProps {
+  /** Its blocks introduce the entries. */
+  heading: Article;
+  parent: Href;
+  entries: { title: string; subtitle?: string; link: Href }[];
+}
+
+/** A section's groups, or a group's articles. */
+export function ContentsScreen({ heading, parent, entries }: ContentsScreenProps) {
+  const introduced = heading.blocks.length > 0;
+  const introduction = (
+    <View style={[layout.margins, layout.stack, styles.introduction]}>
+      {heading.subtitle ? <Text tone="textSecondary">{heading.subtitle}</Text> : null}
+      <Blocks blocks={heading.blocks} />
+    </View>
+  );
+  return (
+    <Screen
+      title={heading.title}
+      parent={parent}
+      scrolls={false}
+      actions={introduced && <ShareArticle article={heading} />}
+    >
+      <List
+        data={entries}
+        ListHeaderComponent={introduced ? introduction : null}
+        renderItem={({ item: { title, subtitle, link }, index }) => (
+          <Row
+            title={title}
+            subtitle={subtitle}
+            leading={
+              <Text variant="secondary" tone="textSecondary" align="center" style={styles.number}>
+                {arabicDigits(index + 1)}
+              </Text>
+            }
+            onPress={() => router.push(link)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingTop: gap[8], paddingBottom: gap[12] },
+  number: { minWidth: gap[24] },
+});
