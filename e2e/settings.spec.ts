@@ -56,7 +56,10 @@ for (const theme of ['light', 'dark']) {
     for (const path of ['/adhkar', '/adhkar/26', '/tasbih', '/stats', '/more', '/settings', '/about', ...sheets]) {
       await page.goto(path, { waitUntil: 'networkidle' });
       const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)), path).toEqual([]);
+      expect(
+        violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)),
+        path,
+      ).toEqual([]);
     }
   });
 }

@@ -1,6 +1,5 @@
 import { useRef } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { gap } from '@/theme/metrics';
 import { COUNTER_HEIGHT } from './DhikrCard';
 
@@ -12,18 +11,21 @@ export function useCardScroll(openAt: number) {
   const scroller = useRef<ScrollView>(null);
   const heights = useRef(new Map<number, number>());
   const opened = useRef(false);
-  const reducedMotion = useReducedMotion();
 
-  function scrollTo(place: number, animated = !reducedMotion) {
+  function moveTo(place: number, animated: boolean) {
     const top = [...heights.current].reduce((sum, [at, height]) => (at < place ? sum + height : sum), 0);
     scroller.current?.scrollTo({ y: Math.max(0, top - HEADROOM), animated });
+  }
+
+  function scrollTo(place: number) {
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => moveTo(place, !reduced));
   }
 
   function open() {
     if (opened.current || heights.current.size <= openAt) return;
     opened.current = true;
     // A frame later the other cards have reported too, and Android knows the content's height.
-    requestAnimationFrame(() => scrollTo(openAt, false));
+    requestAnimationFrame(() => moveTo(openAt, false));
   }
 
   function measure(place: number, { nativeEvent }: LayoutChangeEvent) {
