@@ -49,6 +49,15 @@ test('asks no host for a file that the mirror has', async () => {
   expect(requested).toEqual([]);
 });
 
+test('does not count on a connection staying open', async () => {
+  const used = new Set();
+  answer = (response) =>
+    used.has(response.socket) ? response.destroy() : used.add(response.socket) && response.end('abc');
+  await obtainedText();
+  rmSync(places.cache, { recursive: true });
+  expect(await obtainedText()).toBe('abc');
+});
+
 test('a wrong hash in the mirror fails', async () => {
   putInMirror('abd');
   await expect(obtain(pin, places)).rejects.toThrow('the lock file pins');

@@ -5,7 +5,9 @@ import https from 'node:https';
 export function fetchBytes(url: string, patienceMs: number): Promise<Buffer | string> {
   return new Promise((resolve) => {
     const fail = (error: Error) => resolve(error.message || 'no connection');
-    const request = (url.startsWith('https:') ? https : http).get(url, { timeout: patienceMs }, (response) => {
+    // Each file gets its own connection: the host closes a kept one while the build is busy with other steps.
+    const options = { agent: false, timeout: patienceMs };
+    const request = (url.startsWith('https:') ? https : http).get(url, options, (response) => {
       const chunks: Buffer[] = [];
       response.on('data', (chunk: Buffer) => chunks.push(chunk));
       response.on('error', fail);
