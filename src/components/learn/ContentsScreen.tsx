@@ -15,11 +15,13 @@ interface ContentsScreenProps {
   /** Its blocks introduce the entries. */
   heading: Article;
   parent: Href;
+  /** Puts those blocks after the entries, for a list that people come to for its own sake. */
+  listFirst?: boolean;
   entries: { title: string; subtitle?: string; link: Href }[];
 }
 
 /** A section's groups, or a group's articles. */
-export function ContentsScreen({ heading, parent, entries }: ContentsScreenProps) {
+export function ContentsScreen({ heading, parent, entries, listFirst = false }: ContentsScreenProps) {
   const introduced = heading.blocks.length > 0;
   const introduction = (
     <View style={[layout.margins, layout.stack, styles.introduction]}>
@@ -36,7 +38,8 @@ export function ContentsScreen({ heading, parent, entries }: ContentsScreenProps
     >
       <List
         data={entries}
-        ListHeaderComponent={introduced ? introduction : null}
+        ListHeaderComponent={introduced && !listFirst ? introduction : null}
+        ListFooterComponent={introduced && listFirst ? introduction : null}
         renderItem={({ item: { title, subtitle, link }, index }) => (
           <Row
             title={title}

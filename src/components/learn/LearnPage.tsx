@@ -34,7 +34,8 @@ function Page({ section, groups, path: [slug, number, ...extra] }: PageProps) {
   if (!group) return <NotFound />;
   if (!number) {
     const entries = group.articles.map((article, at) => ({ ...article, link: articleLink(section, group, at + 1) }));
-    return <ContentsScreen heading={group} parent={soleGroup ? '/learn' : sectionLink(section)} entries={entries} />;
+    const parent = soleGroup ? '/learn' : sectionLink(section);
+    return <ContentsScreen heading={group} parent={parent} entries={entries} listFirst={group === soleGroup} />;
   }
 
   const article = itemNumbered(group.articles, number);
