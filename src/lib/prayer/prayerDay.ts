@@ -13,12 +13,12 @@ export interface Calculation extends Pick<Place, 'lat' | 'lon' | 'tz'> {
   offsets: Record<TimeName, number>;
 }
 
-const LATITUDE_STEP = 0.5;
+const LATITUDE_PRECISION = 0.5;
 // The sun rises and sets every day at this latitude and below.
 const SUNLIT_LATITUDE = 60;
 
 /** Samoa and its neighbours keep a calendar that is a day ahead of their longitude. */
-function solarDate({ lon, tz }: Calculation, date: DateKey): DateKey {
+function solarDate(date: DateKey, lon: number, tz: string): DateKey {
   const minutesAheadOfSun = zoneOffset(Date.parse(date), tz) - lon * 4;
   return shiftDate(date, -Math.round(minutesAheadOfSun / 1440));
 }
@@ -37,21 +37,33 @@ function inOrder(times: Times): boolean {
   return moments.every((moment, at) => moment > (moments[at - 1] ?? -Infinity));
 }
 
-/** The times of a date at the place. Around the poles they are those of the nearest latitude that has all six. */
+/** The timetable of the latitude nearest to `own` that has six times in order, found by halving. */
+function fromNearestLatitude(own: number, timetableAt: (lat: number) => Timetable): Timetable {
+  let lacking = own;
+  let sunlit = Math.sign(own) * SUNLIT_LATITUDE;
+  while (Math.abs(lacking - sunlit) > LATITUDE_PRECISION) {
+    const between = (lacking + sunlit) / 2;
+    if (inOrder(timetableAt(between).times)) sunlit = between;
+    else lacking = between;
+  }
+  return { times: timetableAt(sunlit).times, estimated: true };
+}
+
+/** The times of a date at the place, with the user's offsets applied last. */
 export function prayerDay(calculation: Calculation, date: DateKey): Timetable {
-  const { lat: ownLatitude, lon } = coordinatesSchema.parse(calculation);
+  const point = coordinatesSchema.parse(calculation);
+  // They are one meridian, and adhan knows it by its eastern name.
+  const lon = point.lon === -180 ? 180 : point.lon;
   const method = METHODS[calculation.method];
   const rules = { method, madhab: calculation.madhab, ramadan: isRamadan(date) };
-  const sunDate = solarDate(calculation, date);
+  const sunDate = solarDate(date, lon, calculation.tz);
 
-  for (let lat = ownLatitude; ; lat -= Math.sign(lat) * LATITUDE_STEP) {
+  function timetableAt(lat: number): Timetable {
     const solar = solarTimes({ lat, lon }, sunDate, rules);
-    const times = toTimetableMinutes(solar.times, method);
-    if (inOrder(times) || Math.abs(lat) <= SUNLIT_LATITUDE) {
-      return {
-        times: byTimeName((name) => times[name] + calculation.offsets[name] * MINUTE_MS),
-        estimated: solar.estimated || lat !== ownLatitude,
-      };
-    }
+    return { ...solar, times: toTimetableMinutes(solar.times, method) };
   }
+
+  const own = timetableAt(point.lat);
+  const { times, estimated } = inOrder(own.times) ? own : fromNearestLatitude(point.lat, timetableAt);
+  return { times: byTimeName((name) => times[name] + calculation.offsets[name] * MINUTE_MS), estimated };
 }

@@ -47,6 +47,8 @@ function runAdhan({ lat, lon }: Coordinates, date: DateKey, rules: SolarRules, n
 /** Times to the second, before any margin. Where the sun neither rises nor sets, some are NaN. */
 export function solarTimes(point: Coordinates, date: DateKey, rules: SolarRules): Timetable {
   const bySun = runAdhan(point, date, rules, UNBOUNDED);
+  if (Number.isNaN(bySun.sunrise)) return { times: bySun, estimated: true };
+
   const lacksFajr = Number.isNaN(bySun.fajr);
   const lacksIsha = Number.isNaN(bySun.isha);
   const lacksAsr = !(bySun.dhuhr < bySun.asr && bySun.asr < bySun.maghrib);
