@@ -15,7 +15,10 @@ const CARDINAL_INSET = 34;
 function useRotation(compass: Compass) {
   const [heading] = useState(() => new Animated.Value(compass.getState().heading ?? 0));
   useEffect(
-    () => compass.subscribe(({ heading: toValue = 0 }) => Animated.timing(heading, { ...GLIDE, toValue }).start()),
+    () =>
+      compass.subscribe(({ heading: toValue }) => {
+        if (toValue !== undefined) Animated.timing(heading, { ...GLIDE, toValue }).start();
+      }),
     [compass, heading],
   );
   return heading.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '-360deg'] });
