@@ -1,5 +1,6 @@
 import { foldArabic } from '@/lib/arabic/fold';
 import { wordsOf } from '@/lib/quran/words';
+import { skeletonOf } from '@/lib/search/skeleton';
 
 export interface AlignedWord {
   mushaf: string;
@@ -7,33 +8,20 @@ export interface AlignedWord {
   standard: string;
 }
 
-const MOST_WORDS_JOINED = 3;
-
-/** How many letters one spelling has that the other lacks, counted both ways. */
-function difference(a: string, b: string): number {
-  const surplus = new Map<string, number>();
-  for (const letter of foldArabic(a)) surplus.set(letter, (surplus.get(letter) ?? 0) + 1);
-  for (const letter of foldArabic(b)) surplus.set(letter, (surplus.get(letter) ?? 0) - 1);
-  return [...surplus.values()].reduce((sum, count) => sum + Math.abs(count), 0);
-}
-
-/** Pairs each of an ayah's mushaf words with its standard spelling. */
+/** Pairs each of an ayah's mushaf words with the fewest standard words that have its consonants. */
 export function alignSpellings(mushafAyah: string, standardAyah: string): AlignedWord[] {
-  const mushafWords = wordsOf(mushafAyah);
   const unpaired: string[] = standardAyah.match(/[ء-ي]+/g) ?? [];
+  const notLinedUp = () => new Error(`The two spellings do not line up: ${standardAyah}`);
 
-  const aligned = mushafWords.map((mushaf, at) => {
-    const spare = unpaired.length - (mushafWords.length - at);
-    const distance = (count: number) => difference(mushaf, unpaired.slice(0, count).join(''));
-    let taken = 1;
-    for (let count = 2; count <= Math.min(MOST_WORDS_JOINED, spare + 1); count++) {
-      if (distance(count) < distance(taken)) taken = count;
-    }
-    return { mushaf, standard: unpaired.splice(0, taken).join(' ') };
+  const aligned = wordsOf(mushafAyah).map((mushaf) => {
+    const wanted = skeletonOf(foldArabic(mushaf));
+    // The vocative never stands alone in the mushaf, and has no consonant to tell it by.
+    const counts = /^و?يا$/.test(unpaired[0] ?? '') ? [2, 3] : [1, 2];
+    const count = counts.find((taken) => skeletonOf(foldArabic(unpaired.slice(0, taken).join(''))) === wanted);
+    if (count === undefined || count > unpaired.length) throw notLinedUp();
+    return { mushaf, standard: unpaired.splice(0, count).join(' ') };
   });
 
-  if (unpaired.length > 0 || aligned.some(({ standard }) => standard === '')) {
-    throw new Error(`The two spellings do not line up: ${standardAyah}`);
-  }
+  if (unpaired.length > 0) throw notLinedUp();
   return aligned;
 }

@@ -1,5 +1,6 @@
 import { foldArabic } from '@/lib/arabic/fold';
 import type { SearchData, Term } from '@/lib/search/searchIndex';
+import { buildSkeleton } from '@/lib/search/skeleton';
 import { foldKeepingHamza } from '@/lib/search/spelling';
 import { buildTrie } from '@/lib/search/trie';
 import type { AlignedWord } from './alignSpellings';
@@ -50,5 +51,6 @@ export function buildSearchData(ayat: AlignedWord[][]): SearchData {
     text,
     ayahStarts: [0, ...ayat.map((words) => (wordsSoFar += words.length))],
     trie: buildTrie(entries.flatMap(({ term, loose }) => loose.map((spelling) => [spelling, term] as const))),
+    skeleton: buildSkeleton(ayat.map((words) => foldArabic(words.map(({ standard }) => standard).join(' ')))),
   };
 }

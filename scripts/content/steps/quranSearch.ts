@@ -7,14 +7,16 @@ import { readMushafText, readStandardText } from '../sources/quran';
 import type { Step } from '../step';
 
 const offsets = z.array(z.int().min(0));
+const ayahStarts = offsets.length(AYAH_COUNT + 1);
 // The app keeps terms in 16-bit arrays.
 const terms = z.array(z.int().min(0).max(0xffff));
 
 const searchSchema = z.object({
   spellings: z.array(z.array(z.string().regex(/^([ء-ي]+ )+$/)).min(1)),
   text: terms,
-  ayahStarts: offsets.length(AYAH_COUNT + 1),
-  trie: z.object({ letters: z.string(), firstChild: offsets, firstValue: offsets, values: terms }),
+  ayahStarts,
+  trie: z.object({ branches: offsets, firstChild: offsets, firstValue: offsets, values: terms }),
+  skeleton: z.object({ text: z.string(), ayahStarts }),
 });
 
 export default {

@@ -1,8 +1,9 @@
 import { addMatch, GRADE, gradeTerm, type Grade, type Matches } from './matches';
-import { NOWHERE, type Lexicon, type Position, type SearchIndex } from './searchIndex';
+import { forEachPosition, NOWHERE, type Lexicon, type Position, type SearchIndex } from './searchIndex';
+import type { Scope } from './skeleton';
 
 /** Whether the standard spelling has this folded word, with nothing attached. */
-export const isStandardWord = (index: SearchIndex, word: string) => index.standard.text.includes(` ${word} `);
+export const isStandardWord = (index: SearchIndex, word: string) => index.standardSpellings.has(`${word} `);
 
 /** Grades every word that is, or contains, `word`. */
 export function matchWord(index: SearchIndex, matches: Matches, word: string, { text, termAt }: Lexicon) {
@@ -13,8 +14,8 @@ export function matchWord(index: SearchIndex, matches: Matches, word: string, { 
 }
 
 /** Grades every run of words that reads as `words`, each in either spelling. Only its two ends may be parts of words. */
-export function matchPhrase(index: SearchIndex, matches: Matches, words: readonly string[]) {
-  const { spellings, text, firstPosition, nextPosition } = index;
+export function matchPhrase(index: SearchIndex, matches: Matches, scope: Scope, words: readonly string[]) {
+  const { spellings, text } = index;
   const phrase = `${words.join(' ')} `;
 
   /** Reads `rest` of the phrase from the word at `position`, which is spelt in one of these `ways`. */
@@ -37,10 +38,7 @@ export function matchPhrase(index: SearchIndex, matches: Matches, words: readonl
     for (let at = lines.indexOf(opening); at >= 0; at = lines.indexOf(opening, at + 1)) {
       const head = [lines.slice(at, lines.indexOf('\n', at))];
       const grade = lines[at - 1] === ' ' ? GRADE.whole : GRADE.attached;
-      let position = firstPosition[termAt[at] ?? 0] ?? NOWHERE;
-      for (; position !== NOWHERE; position = nextPosition[position] ?? NOWHERE) {
-        follow(position, position, head, phrase, grade);
-      }
+      forEachPosition(index, scope, termAt[at] ?? 0, (position) => follow(position, position, head, phrase, grade));
     }
   }
 }

@@ -2,8 +2,8 @@ import { isStandardWord, matchPhrase, matchWord } from './exact';
 import { findLoosely, type LooseMatch } from './loose';
 import { addMatch, GRADE, isWithinAyah, noMatches, type Matches } from './matches';
 import { letterCount, type Phrase } from './phrase';
-import { lettersOf } from './readings';
 import type { SearchIndex } from './searchIndex';
+import { scopeOf, type Scope } from './skeleton';
 
 const LETTERS_PER_EXTRA_SLIP = 7;
 const FEWEST_LETTERS_FOR_A_SLIP = 3;
@@ -11,14 +11,14 @@ const FEWEST_LETTERS_FOR_A_SLIP = 3;
 const SPARE_GUESSES = 5;
 
 /** Grades exact matches. Says whether the phrase is one word of the standard spelling, which needs no second guess. */
-function matchExactly(index: SearchIndex, matches: Matches, phrase: Phrase): boolean {
+function matchExactly(index: SearchIndex, matches: Matches, scope: Scope, phrase: Phrase): boolean {
   const [word, ...others] = phrase;
   if (!word) return false;
   if (others.length > 0) {
     matchPhrase(
       index,
       matches,
-      phrase.map(({ folded }) => folded),
+ scope,     phrase.map(({ folded }) => folded),
     );
     return false;
   }
@@ -44,17 +44,19 @@ function worthShowing(index: SearchIndex, matches: Matches, guesses: LooseMatch[
 /** The phrase with its words in order: as whole words, with letters attached, and in looser spellings. */
 export function findPhrase(index: SearchIndex, phrase: Phrase): Matches {
   const matches = noMatches(index);
-  const isStandard = matchExactly(index, matches, phrase);
+  const words = phrase.map(({ withHamza }) => withHamza);
+  const scope = scopeOf(index.skeleton, words.join(''));
+  if (!scope) return matches;
 
+  const isStandard = matchExactly(index, matches, scope, phrase);
   const length = letterCount(phrase);
-  const letters = lettersOf(phrase.map(({ withHamza }) => withHamza));
   const maySlip = !isStandard && length >= FEWEST_LETTERS_FOR_A_SLIP;
   const mostSlips = 1 + Math.floor(length / LETTERS_PER_EXTRA_SLIP);
 
   // Nearly every query is settled within one slip, which is far quicker to rule out than several.
-  let loose = findLoosely(index, letters, maySlip ? 1 : 0);
+  let loose = findLoosely(index, matches, scope, words, maySlip ? 1 : 0);
   if (maySlip && mostSlips > 1 && matches.count === 0 && !loose.some((match) => isWithinAyah(index, match))) {
-    loose = findLoosely(index, letters, mostSlips);
+    loose = findLoosely(index, matches, scope, words, mostSlips);
   }
 
   const guesses: LooseMatch[] = [];
@@ -62,6 +64,8 @@ export function findPhrase(index: SearchIndex, phrase: Phrase): Matches {
     if (match.slips > 0) guesses.push(match);
     else addMatch(index, matches, match, GRADE.loose);
   }
+  const certain = matches.count;
   for (const guess of worthShowing(index, matches, guesses)) addMatch(index, matches, guess, GRADE.loose);
+  matches.guessed = matches.count - certain;
   return matches;
 }

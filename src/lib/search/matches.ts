@@ -18,6 +18,8 @@ export interface Matches {
   /** How many ayat have a grade. */
   count: number;
   best: number;
+  /** How many of those ayat were matched only by forgiving a slip. */
+  guessed: number;
   /** Matches that run on into the next ayah. They are set aside, and used only if no single ayah matches. */
   overruns: Span[];
 }
@@ -27,6 +29,7 @@ export const noMatches = (index: SearchIndex): Matches => ({
   ayahGrades: new Uint8Array(AYAH_COUNT),
   count: 0,
   best: 0,
+  guessed: 0,
   overruns: [],
 });
 

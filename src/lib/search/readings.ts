@@ -1,12 +1,12 @@
 import type { Term } from './searchIndex';
 import { HAMZA } from './spelling';
-import { descend, ROOT, type Trie } from './trie';
+import { bitOf, bitsOf, childOf, descend, ROOT, type Trie } from './trie';
 
 /** A query with its spaces taken out, since words may be run together or split. */
 export interface Letters {
-  text: string;
-  /** The offsets at which a typed word starts or ends. */
-  breaks: ReadonlySet<number>;
+  bits: readonly number[];
+  /** True at each offset where a typed word starts or ends. */
+  breaks: readonly boolean[];
 }
 
 /** A word of the Quran can be read from the query up to `end`, if this many slips are forgiven. */
@@ -16,20 +16,24 @@ export interface Reading {
 }
 
 const PARTICLES = ['', 'ال', 'ب', 'بال', 'ك', 'كال', 'ل', 'لل', 'س', 'يا'];
-const PREFIXES = ['', 'و', 'ف'].flatMap((conjunction) => PARTICLES.map((particle) => conjunction + particle)).slice(1);
-const SUFFIXES = ['ا', 'ه', 'ها', 'هما', 'هم', 'هن', 'ك', 'كما', 'كم', 'نا', 'ي'];
-// These turn too many near misses into unrelated words, so they follow only a stem that has no slip.
-const PLURAL_ENDINGS = ['ون', 'ين', 'ات'];
-const ALL_ENDINGS = [...SUFFIXES, ...PLURAL_ENDINGS];
+const PREFIXES = ['', 'و', 'ف']
+  .flatMap((conjunction) => PARTICLES.map((particle) => conjunction + particle))
+  .filter(Boolean)
+  .map(bitsOf);
+const SUFFIXES = ['ا', 'ه', 'ها', 'هما', 'هم', 'هن', 'ك', 'كما', 'كم', 'نا', 'ي'].map(bitsOf);
+// Plural endings turn too many near misses into unrelated words, so they follow only a stem that has no slip.
+const SUFFIXES_AND_PLURALS = [...SUFFIXES, ...['ون', 'ين', 'ات'].map(bitsOf)];
 const SHORTEST_STEM = 3;
 
-const WEAK: Record<string, boolean> = { ا: true, و: true, ي: true, [HAMZA]: true };
+const [ALIF, LAM, HAMZA_BIT] = [bitOf('ا'), bitOf('ل'), bitOf(HAMZA)];
+const WAW_OR_YA = bitOf('و') | bitOf('ي');
+const WEAK = ALIF | WAW_OR_YA | HAMZA_BIT;
 /** Letters that stand for each other at the end of a word. */
-const FINAL_TWIN: Record<string, string> = { ا: 'ي', ي: 'ا', ت: 'ه', ه: 'ت' };
+const FINAL_TWINS = [ALIF | bitOf('ي'), bitOf('ت') | bitOf('ه')];
 
 export function lettersOf(words: readonly string[]): Letters {
-  let length = 0;
-  return { text: words.join(''), breaks: new Set([0, ...words.map((word) => (length += word.length))]) };
+  const breaks = words.flatMap((word) => [...word].map((_, at) => at === 0));
+  return { bits: bitsOf(words.join('')), breaks: [...breaks, true] };
 }
 
 /** Adds a reading, unless one that ends at the same place is as close. */
@@ -43,9 +47,12 @@ export function keepClosest(readings: Reading[], end: number, slips: number) {
  * Every term that can be read from the query at `start`. A slip is a long vowel or hamza added or left out,
  * a hamza for و or ي, a doubled or single ل, or a final twin. The query's two ends may lack a prefix or a suffix.
  */
-export function readingsFrom(trie: Trie, { text, breaks }: Letters, start: number, allowed: number) {
-  const { letters, firstChild, firstValue, values } = trie;
+export function readingsFrom(trie: Trie, { bits, breaks }: Letters, start: number, allowed: number) {
+  const { branches, firstValue, values } = trie;
   const readings = new Map<Term, Reading[]>();
+  // Affixes go only on words as they were typed, or nearly any two neighbours could be pieced into a match.
+  let prefixed = false;
+  const takesSuffix = breaks[start] && bits.length - start >= SHORTEST_STEM;
 
   function accept(node: number, end: number, slips: number) {
     for (let at = firstValue[node] ?? 0; at < (firstValue[node + 1] ?? 0); at++) {
@@ -57,45 +64,45 @@ export function readingsFrom(trie: Trie, { text, breaks }: Letters, start: numbe
   }
 
   function acceptWithSuffixes(node: number, slips: number) {
-    for (const suffix of slips === 0 ? ALL_ENDINGS : SUFFIXES) {
+    for (const suffix of slips === 0 ? SUFFIXES_AND_PLURALS : SUFFIXES) {
       const longer = descend(trie, node, suffix);
-      if (longer !== undefined) accept(longer, text.length, slips);
+      if (longer !== undefined) accept(longer, bits.length, slips);
     }
   }
 
-  function walk(node: number, at: number, slips: number, prefixed: boolean) {
-    // Affixes go only on words as they were typed, or nearly any two neighbours could be pieced into a match.
-    const mayEnd = at > start && (!prefixed || breaks.has(at));
-    if (mayEnd) accept(node, at, slips);
-    if (at === text.length && at - start >= SHORTEST_STEM && breaks.has(start)) acceptWithSuffixes(node, slips);
-
-    const typed = text[at] ?? '';
-    const maySlip = slips < allowed;
-    const typedIsWeak = WEAK[typed] === true;
-    const lastChild = firstChild[node + 1] ?? 0;
-    for (let child = firstChild[node] ?? 0; child < lastChild; child++) {
-      const written = letters[child] ?? '';
-      if (written === typed) walk(child, at + 1, slips, prefixed);
-      else if (WEAK[written]) {
-        if (typedIsWeak && (written === HAMZA || typed === HAMZA)) {
-          if (written === 'ا' || typed === 'ا') walk(child, at + 1, slips, prefixed);
-          else if (maySlip && at > start) walk(child, at + 1, slips + 1, prefixed);
-        }
-        if (maySlip) walk(child, at, slips + 1, prefixed);
-      } else if (maySlip && written === 'ل' && letters[node] === 'ل') walk(child, at, slips + 1, prefixed);
-    }
-    if (!maySlip) return;
-
-    if (typedIsWeak || (typed === 'ل' && text[at - 1] === 'ل')) walk(node, at + 1, slips + 1, prefixed);
-    const twin = FINAL_TWIN[typed];
-    const ending = twin && breaks.has(at + 1) ? descend(trie, node, twin) : undefined;
-    if (ending !== undefined) accept(ending, at + 1, slips + 1);
+  /** Takes each branch of `node` that is among the `choices`. */
+  function take(node: number, choices: number, at: number, slips: number) {
+    for (let rest = choices; rest !== 0; rest &= rest - 1) walk(childOf(trie, node, rest & -rest), at, slips);
   }
 
-  walk(ROOT, start, 0, false);
+  function walk(node: number, at: number, slips: number) {
+    if (firstValue[node] !== firstValue[node + 1] && at > start && (!prefixed || breaks[at])) accept(node, at, slips);
+    const onward = branches[node] ?? 0;
+    const typed = bits[at] ?? 0;
+    if (typed === 0 && onward !== 0 && takesSuffix) acceptWithSuffixes(node, slips);
+
+    const same = onward & (typed === ALIF || typed === HAMZA_BIT ? ALIF | HAMZA_BIT : typed);
+    if (same) take(node, same, at + 1, slips);
+    if (slips === allowed) return;
+
+    const doubled = bits[at - 1] === LAM ? LAM : 0;
+    const leftOut = onward & (WEAK | doubled);
+    if (leftOut) take(node, leftOut, at, slips + 1);
+    if (typed & (WEAK | doubled)) walk(node, at + 1, slips + 1);
+
+    const seats = typed === HAMZA_BIT ? WAW_OR_YA : typed & WAW_OR_YA ? HAMZA_BIT : 0;
+    if (onward & seats && at > start) take(node, onward & seats, at + 1, slips + 1);
+
+    if (!breaks[at + 1]) return;
+    const twin = onward & ~typed & (FINAL_TWINS.find((twins) => twins & typed) ?? 0);
+    if (twin) accept(childOf(trie, node, twin), at + 1, slips + 1);
+  }
+
+  walk(ROOT, start, 0);
+  prefixed = true;
   for (const prefix of start === 0 ? PREFIXES : []) {
     const node = descend(trie, ROOT, prefix);
-    if (node !== undefined) walk(node, start, 0, true);
+    if (node !== undefined) walk(node, start, 0);
   }
   return readings;
 }

@@ -1,6 +1,7 @@
 import { itemAt } from '@/lib/content/itemAt';
 import { surahOf, type AyahId, type Surah } from '@/lib/quran/structure';
 import { matchInAnyOrder } from './anyOrder';
+import { isStandardWord } from './exact';
 import { findPhrase } from './findPhrase';
 import { ayatOf, GRADE, gradeWords, matchedPositions, type Matches } from './matches';
 import { afterBasmala, letterCount, type Phrase } from './phrase';
@@ -35,9 +36,11 @@ export interface Results {
 
 function findMatches(index: SearchIndex, phrase: Phrase): Matches {
   const matches = findPhrase(index, phrase);
-  if (matches.count > 0 || phrase.length === 1) return matches;
+  // Real words that match only by a guess, as «موسى فرعون» does «موسى وفرعون», are as likely a list of words.
+  const mayBeList = matches.guessed === matches.count && phrase.every(({ folded }) => isStandardWord(index, folded));
+  if (phrase.length === 1 || (matches.count > 0 && !mayBeList)) return matches;
 
-  if (phrase.length >= FEWEST_WORDS_ACROSS_AYAT) {
+  if (matches.count === 0 && phrase.length >= FEWEST_WORDS_ACROSS_AYAT) {
     for (const span of matches.overruns) gradeWords(index, matches, span, GRADE.acrossAyat);
   }
   const opening = afterBasmala(phrase);

@@ -1,3 +1,4 @@
+import type { Scope, Skeleton } from './skeleton';
 import type { Trie } from './trie';
 
 /** A distinct word of the Quran, whichever way it is spelt. */
@@ -16,6 +17,7 @@ export interface SearchData {
   ayahStarts: Position[];
   /** Leads from every acceptable spelling, without spaces, to its terms. */
   trie: Trie;
+  skeleton: Skeleton;
 }
 
 /** Spellings as one string, a line for each term, so that one native scan finds any part of any word. */
@@ -25,6 +27,7 @@ export interface Lexicon {
 }
 
 export interface SearchIndex extends SearchData {
+  standardSpellings: Set<string>;
   standard: Lexicon;
   /** The spellings that differ from the standard one, chiefly the mushaf's. */
   other: Lexicon;
@@ -58,12 +61,22 @@ export function openIndex(data: SearchData): SearchIndex {
     firstPosition[term] = position;
   }
 
+  const standard = spellings.map((all) => all[0] ?? '');
   return {
     ...data,
-    standard: lexiconOf(spellings.map(([standard = '']) => standard)),
+    standardSpellings: new Set(standard),
+    standard: lexiconOf(standard),
     other: lexiconOf(spellings.map((all) => (all.length > 1 ? all.slice(1).join('\n ') : ''))),
     ayahAt,
     firstPosition,
     nextPosition,
   };
+}
+
+/** Visits each place where the term occurs within the scope. */
+export function forEachPosition(index: SearchIndex, scope: Scope, term: Term, visit: (position: Position) => void) {
+  const { ayahAt, firstPosition, nextPosition } = index;
+  for (let at = firstPosition[term] ?? NOWHERE; at !== NOWHERE; at = nextPosition[at] ?? NOWHERE) {
+    if (scope[ayahAt[at] ?? 0]) visit(at);
+  }
 }
