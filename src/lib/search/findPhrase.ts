@@ -18,7 +18,8 @@ function matchExactly(index: SearchIndex, matches: Matches, scope: Scope, phrase
     matchPhrase(
       index,
       matches,
- scope,     phrase.map(({ folded }) => folded),
+      scope,
+      phrase.map(({ folded }) => folded),
     );
     return false;
   }

@@ -13,7 +13,13 @@ const MOST_SLIPS_IN_A_WORD = 2;
  * Every run of words that `words` can be read as with at most `allowed` slips, wherever their spaces fall.
  * Runs that start at a word already in `known` are left out.
  */
-export function findLoosely(index: SearchIndex, known: Matches, scope: Scope, words: readonly string[], allowed: number) {
+export function findLoosely(
+  index: SearchIndex,
+  known: Matches,
+  scope: Scope,
+  words: readonly string[],
+  allowed: number,
+) {
   const { trie, text, spellings } = index;
   const { wordGrades } = known;
   const letters = lettersOf(words);
@@ -53,8 +59,8 @@ export function findLoosely(index: SearchIndex, known: Matches, scope: Scope, wo
 
   readingsAt(0, 0).forEach((ways, term) => {
     forEachPosition(index, scope, term, (position) => {
- if (wordGrades[position] === 0) follow(position, position, ways);
-});
+      if (wordGrades[position] === 0) follow(position, position, ways);
+    });
   });
   return found;
 }

@@ -8,8 +8,7 @@ const SHARE_TO_FIND = 0.98;
 
 const mushafWords = mushaf.map(wordsOf);
 const bareMushafWords = mushafWords.map((words) => words.map((word) => word.replace(/[\p{M}ـۥۦ۩]/gu, '')));
-const edition = (name) =>
-  readPackageJson(`@ghoran/text/json/quran-text-${name}.json`).map((ayah) => ayah.split(' '));
+const edition = (name) => readPackageJson(`@ghoran/text/json/quran-text-${name}.json`).map((ayah) => ayah.split(' '));
 
 /** Changes one place, chosen by `pick`, that the pattern matches. Gives nothing when there is none. */
 const somewhere = (pattern, change) => (text, pick) => {
