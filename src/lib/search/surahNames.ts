@@ -43,13 +43,11 @@ export function surahNamed(folded: string): Surah | undefined {
   return named.find(({ keys }) => keys.includes(key))?.surah;
 }
 
-/** The surah with this name, then those whose name is still being typed. */
+/** The surah with this name, then those whose usual name is still being typed. */
 export function surahsSuggestedBy(folded: string): Surah[] {
   const exact = surahNamed(folded);
   const key = keyOf(folded);
   const isLongEnough = key.length + Number(folded.startsWith('ال')) >= SHORTEST_BEGINNING;
-  const begun = named
-    .filter(({ keys }) => isLongEnough && keys.some((name) => name.startsWith(key)))
-    .map(({ surah }) => surah);
+  const begun = named.filter(({ keys }) => isLongEnough && keys[0]?.startsWith(key)).map(({ surah }) => surah);
   return [...new Set([...(exact ? [exact] : []), ...begun])];
 }
