@@ -14,3 +14,5 @@ export const size = {
 export const duration = { sensor: 110, short: 160, medium: 240, long: 350 } as const;
 
 export const floatingShadow = '0 6px 16px rgba(20, 15, 8, 0.18)';
+
+export const spring = { damping: 20, stiffness: 200, mass: 0.6 } as const;

@@ -20,13 +20,24 @@ interface SheetProps {
   tall?: boolean;
   /** Leaves the screen behind undimmed, for sheets whose changes show there. */
   clear?: boolean;
+  /** When this changes, the content scrolls back to its top. */
+  contentKey?: number;
   actions?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every route under `app/sheet`, which open over the screen that called them. */
-export function Sheet({ title, parent, tall = false, clear = false, actions, footer, children }: SheetProps) {
+export function Sheet({
+  title,
+  parent,
+  tall = false,
+  clear = false,
+  contentKey,
+  actions,
+  footer,
+  children,
+}: SheetProps) {
   const colors = useTheme();
   const insets = useSafeAreaInsets();
   const close = () => goBack(parent);
@@ -38,7 +49,7 @@ export function Sheet({ title, parent, tall = false, clear = false, actions, foo
         aria-hidden
         tabIndex={-1}
         onPress={close}
-        style={{ flexGrow: tall ? 0 : 1, minHeight: insets.top + gap[24] }}
+        style={{ flexGrow: tall ? 0 : 1, minHeight: tall ? insets.top + gap[24] : '18%' }}
       />
       <View
         role="dialog"
@@ -53,7 +64,11 @@ export function Sheet({ title, parent, tall = false, clear = false, actions, foo
           {actions}
           <IconButton outlined icon="close" label={common.close} onPress={close} />
         </View>
-        {tall ? <View style={layout.fill}>{children}</View> : <ScrollingContent>{children}</ScrollingContent>}
+        {tall ? (
+          <View style={layout.fill}>{children}</View>
+        ) : (
+          <ScrollingContent key={contentKey}>{children}</ScrollingContent>
+        )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

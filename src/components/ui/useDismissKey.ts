@@ -1,18 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useKeyboardKeys } from '@/lib/device/useKeyboardKeys';
 
 /** Escape in a browser and the back button on Android. */
-export function useDismissKey(dismiss: () => void, active = true): void {
-  const onKey = useEffectEvent(dismiss);
+export function useDismissKey(dismiss: () => void, active: boolean): void {
+  useKeyboardKeys({ Escape: dismiss }, active);
+
+  const onBack = useEffectEvent(dismiss);
   useEffect(() => {
-    if (!active) return undefined;
-    if (Platform.OS === 'web') {
-      const listener = (event: KeyboardEvent) => event.key === 'Escape' && onKey();
-      window.addEventListener('keydown', listener);
-      return () => window.removeEventListener('keydown', listener);
-    }
+    if (!active || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onKey();
+      onBack();
       return true;
     });
     return () => subscription.remove();

@@ -14,3 +14,9 @@ export function placeLink({ surah, ayah, word = 0 }: AyahRef & { word?: number }
   const within = word > 0 ? `&word=${word}` : '';
   return `/quran/${surah}?ayah=${ayah}${within}` as const;
 }
+
+/** The address of a sheet or screen about one ayah. */
+export function ayahQuery(id: AyahId) {
+  const { surah, ayah } = refOf(id);
+  return `surah=${surah}&ayah=${ayah}` as const;
+}

@@ -40,6 +40,8 @@ export interface Run {
   pieces: Piece[];
   start: number;
   width: number;
+  /** Whether its last piece carries the ayah's number. */
+  endsAyah: boolean;
 }
 
 const NEARLY_FULL = 0.88;
@@ -94,9 +96,10 @@ export function placeWords({ mushaf, fontSize, width }: Typesetting, line: Line)
   const runs: Run[] = [];
   for (const { ayah, word, text, width: units } of pieces) {
     let run = runs[runs.length - 1];
-    if (run?.ayah !== ayah) runs.push((run = { ayah, pieces: [], start: pen, width: 0 }));
+    if (run?.ayah !== ayah) runs.push((run = { ayah, pieces: [], start: pen, width: 0, endsAyah: false }));
     run.pieces.push({ text, word, start: pen, width: units * scale });
     run.width = pen + units * scale - run.start;
+    run.endsAyah = /[٠-٩]$/.test(text);
     pen += units * scale + gap;
   }
   return runs;

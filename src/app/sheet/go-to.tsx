@@ -1,0 +1,1 @@
+export { GoToSheet as default } from '@/components/quranIndex/GoToSheet';

@@ -1,0 +1,1 @@
+export { ReadingOptions as default } from '@/components/reader/ReadingOptions';

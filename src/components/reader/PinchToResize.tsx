@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { layout } from '@/components/ui/layout';
+import { haptics } from '@/lib/device/haptics';
+import { chooseView, viewOf } from '@/lib/quran/reader/view';
+import { setQuranFontPt, settings } from '@/lib/settings/settings';
+
+const LEAVES_PRINT_AT_SCALE = 1.15;
+
+function pinchGesture() {
+  let sizeAtScaleOne = 0;
+  return Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(({ scale }) => {
+      sizeAtScaleOne = settings.get().quranFontPt / scale;
+    })
+    .onUpdate(({ scale }) => {
+      if (viewOf(settings.get()) !== 'printed') setQuranFontPt(sizeAtScaleOne * scale);
+    })
+    .onEnd(({ scale }) => {
+      // A printed page cannot grow, so enlarging it leads to flowing text.
+      if (viewOf(settings.get()) === 'printed' && scale >= LEAVES_PRINT_AT_SCALE) chooseView('flowing');
+      haptics.settle();
+    });
+}
+
+export function PinchToResize({ children }: { children: ReactNode }) {
+  const [pinch] = useState(pinchGesture);
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <GestureDetector gesture={pinch} touchAction="pan-y">
+        <View collapsable={false} style={layout.fill}>
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
