@@ -65,6 +65,19 @@ test('acceptance 11: an exported file brings all back after a wipe, and a corrup
   await expect(button(page, 'الرحمن').first()).toBeVisible();
 });
 
+test('bookmarks that were open before a restore show the restored ones, without a restart', async ({ page }) => {
+  await page.goto('/quran');
+  await page.getByRole('radio', { name: 'العلامات' }).click();
+  await expect(page.getByText('لا علامات بعد')).toBeVisible();
+  await page.getByRole('tab', { name: 'المزيد' }).click();
+  await button(page, 'الإعدادات').click();
+  await restore(page, TEXT);
+  await button(page, 'رجوع').click();
+  await page.getByRole('tab', { name: 'القرآن' }).click();
+  await expect(button(page, /البقرة.*٢٥٥/).first()).toBeVisible();
+  await expect(page.getByTestId('resume').filter({ visible: true })).toContainText('الكهف');
+});
+
 test('restoring says what the file holds, and can be called off', async ({ page }) => {
   const before = await stored(page);
   await choose(page, TEXT);
