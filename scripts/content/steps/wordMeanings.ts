@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { itemAt } from '@/lib/content/itemAt';
-import { surahs, type AyahId } from '@/lib/quran/structure';
+import { refOf, surahs, type AyahId } from '@/lib/quran/structure';
 import type { Phrase } from '@/lib/wordByWord/phrases';
 import { alignSpellings } from '../search/alignSpellings';
 import { readPrintedAyat } from '../sources/printedWords';
@@ -13,6 +13,9 @@ const phraseSchema = z.object({
   glosses: z.array(z.string().min(1)).min(1),
   meaning: z.string().min(1).optional(),
 });
+
+// Here al-Jalalayn tells unsound tales about prophets, which would pass for the words' plain meaning.
+const WITHHELD = ['7:190', '12:24', '22:52', '33:37', '38:22', '38:23', '38:24', '38:34'];
 
 /** Parts an ayah's words wherever a meaning begins or ends. */
 function phrasesOf(glosses: string[], meanings: Meaning[]): Phrase[] {
@@ -34,7 +37,9 @@ export default {
     function phrasesOfAyah(id: AyahId): Phrase[] {
       const words = alignSpellings(itemAt(mushaf, id), itemAt(standard, id)).map((word) => word.standard);
       const glosses = itemAt(printed, id).words.map(({ gloss }) => gloss);
-      return phrasesOf(glosses, meaningsIn(itemAt(jalalayn, id), words));
+      const { surah, ayah } = refOf(id);
+      const meanings = WITHHELD.includes(`${surah}:${ayah}`) ? [] : meaningsIn(itemAt(jalalayn, id), words);
+      return phrasesOf(glosses, meanings);
     }
 
     for (const { number, firstAyah, ayahCount } of surahs) {
