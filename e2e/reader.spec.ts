@@ -135,9 +135,9 @@ test('the slider and a new width keep the ayah in view, and the size is remember
 
 test('reading carries on into the surahs on either side', async ({ page }) => {
   await open(page, 19, 1);
-  await page.keyboard.press('PageUp');
+  for (let press = 0; press < 2; press++) await page.keyboard.press('PageUp', { delay: 600 });
   await expect(page.getByTestId('reader-header')).toContainText('سورة الكهف');
-  for (let press = 0; press < 2; press++) await page.keyboard.press('PageDown', { delay: 200 });
+  for (let press = 0; press < 3; press++) await page.keyboard.press('PageDown', { delay: 600 });
   await expect(page.getByTestId('reader-header')).toContainText('سورة مريم');
 });
 
@@ -215,6 +215,16 @@ test('switching view keeps the ayah, and printed pages turn leftward', async ({ 
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.keyboard.press('ArrowLeft');
   await expect(page.getByTestId('printed-page-295')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('dragging a printed page to the right turns to the next', async ({ page }) => {
+  await seedSettings(page, { printedPage: true });
+  await open(page, 18, 10);
+  await page.mouse.move(60, 400);
+  await page.mouse.down();
+  await page.mouse.move(330, 400, { steps: 4 });
+  await page.mouse.up();
+  await expect(page.getByTestId('reader-header')).toContainText('صفحة ٢٩٥');
 });
 
 test.describe('on a touch screen', () => {

@@ -9,14 +9,15 @@ import { setQuranFontPt, settings } from '@/lib/settings/settings';
 const LEAVES_PRINT_AT_SCALE = 1.15;
 
 function pinchGesture() {
-  let sizeAtScaleOne = 0;
+  // An object, because the worklets plugin gives each callback its own copy of a captured variable.
+  const pinch = { sizeAtScaleOne: 0 };
   return Gesture.Pinch()
     .runOnJS(true)
     .onStart(({ scale }) => {
-      sizeAtScaleOne = settings.get().quranFontPt / scale;
+      pinch.sizeAtScaleOne = settings.get().quranFontPt / scale;
     })
     .onUpdate(({ scale }) => {
-      if (viewOf(settings.get()) !== 'printed') setQuranFontPt(sizeAtScaleOne * scale);
+      if (viewOf(settings.get()) !== 'printed') setQuranFontPt(pinch.sizeAtScaleOne * scale);
     })
     .onEnd(({ scale }) => {
       // A printed page cannot grow, so enlarging it leads to flowing text.
