@@ -22,6 +22,12 @@ export const learnStrings = {
     'tarikh-al-khulafa': 'تاريخ الخلفاء للسيوطي',
     'salatin-bani-uthman': 'تاريخ سلاطين بني عثمان',
     'hisn-al-muslim': 'حصن المسلم',
+    'ikhtilaf-al-aimma': 'اختلاف الأئمة العلماء لابن هبيرة',
+    'al-qawanin-al-fiqhiyya': 'القوانين الفقهية لابن جزي',
+    'nur-al-idah': 'نور الإيضاح للشرنبلالي',
+    'mukhtasar-khalil': 'مختصر خليل',
+    'minhaj-al-talibin': 'منهاج الطالبين للنووي',
+    'zad-al-mustaqni': 'زاد المستقنع للحجاوي',
   },
   authorship: 'الشروح والقصص والأسئلة كتبها نموذج ذكاء اصطناعي ولم يراجعها عالم. الآيات والأحاديث منقولة من مصادرها.',
 };

@@ -3,7 +3,18 @@ import type { Collection, HadithAddress } from '@/lib/hadith/collections';
 import type { AyahId } from '@/lib/quran/structure';
 
 export const SECTIONS = ['names', 'prophets', 'history', 'sunnahs', 'prayer', 'wudu'] as const;
-export const BOOKS = ['nur-al-yaqin', 'tarikh-al-khulafa', 'salatin-bani-uthman', 'hisn-al-muslim'] as const;
+export const BOOKS = [
+  'nur-al-yaqin',
+  'tarikh-al-khulafa',
+  'salatin-bani-uthman',
+  'hisn-al-muslim',
+  'ikhtilaf-al-aimma',
+  'al-qawanin-al-fiqhiyya',
+  'nur-al-idah',
+  'mukhtasar-khalil',
+  'minhaj-al-talibin',
+  'zad-al-mustaqni',
+] as const;
 
 export type Section = (typeof SECTIONS)[number];
 
