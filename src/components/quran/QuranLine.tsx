@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { refOf, type AyahId } from '@/lib/quran/structure';
 import { placeWords, type Line, type Typesetting } from '@/lib/quran/typeset/line';
 import type { Colors } from '@/theme/colors';
-import { fonts } from '@/theme/type';
 import { RunMarks, type Mark } from './RunMarks';
+import { SIDE_ROOM, wordStyle } from './wordStyle';
 
 export interface LineTouch {
   onPress(): void;
@@ -21,18 +21,13 @@ interface QuranLineProps {
   touch?: LineTouch;
 }
 
-// In em. A word's box is this much larger than the word, since phones clip ink at a text's edge.
-const SIDE_ROOM = 0.6;
-const TOP_ROOM = 0.3;
 const LONG_PRESS_MS = 350;
 
 /** One line of the Quran, with each word drawn at its computed place. Screen readers get whole ayat elsewhere. */
 function DrawnLine({ typesetting, line, top, height, colors, marks, touch }: QuranLineProps) {
   const { fontSize, width } = typesetting;
   const side = SIDE_ROOM * fontSize;
-  const above = Math.round(TOP_ROOM * fontSize);
-  const boxHeight = height + 2 * above;
-  const type: TextStyle = { top: -above, fontSize, lineHeight: boxHeight, color: colors.text };
+  const word = wordStyle(fontSize, height, colors.text);
 
   return (
     <View testID="quran-line" aria-hidden style={[styles.placed, { top, width, height }]}>
@@ -51,7 +46,7 @@ function DrawnLine({ typesetting, line, top, height, colors, marks, touch }: Qur
                 key={index}
                 accessible={false}
                 allowFontScaling={false}
-                style={[styles.word, type, { start: piece.start - run.start - side, width: piece.width + 2 * side }]}
+                style={[word, { start: piece.start - run.start - side, width: piece.width + 2 * side }]}
               >
                 {piece.text}
               </Text>
@@ -94,12 +89,4 @@ export const QuranLine = memo(
 
 const styles = StyleSheet.create({
   placed: { position: 'absolute', outlineWidth: 0, outlineStyle: 'solid' },
-  word: {
-    position: 'absolute',
-    fontFamily: fonts.quran,
-    textAlign: 'center',
-    writingDirection: 'rtl',
-    pointerEvents: 'none',
-    userSelect: 'none',
-  },
 });

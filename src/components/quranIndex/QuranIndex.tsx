@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ResumeCard } from '@/components/quran/ResumeCard';
+import { prepareReader } from '@/components/reader/prepareReader';
 import { List } from '@/components/ui/List';
 import { Message } from '@/components/ui/Message';
 import { Segments } from '@/components/ui/Segments';
 import { bookmarks, readingPlaces, removeSaved, type Bookmark } from '@/lib/quran/places';
 import { QUARTERS_PER_JUZ, quarterStarts, surahs } from '@/lib/quran/structure';
-import { measuredMushaf } from '@/lib/quran/typeset/loadMushaf';
 import type { Entry } from '@/lib/storage/entry';
 import { useStored } from '@/lib/storage/useStored';
 import { quran } from '@/strings/quran';
@@ -41,8 +41,8 @@ export function QuranIndex() {
     ...useSavedEntries(quran.index.bookmarks, bookmarks),
   ];
 
-  // Whoever opens the index is about to read. If this fails, the reader tries again and says so.
-  useEffect(() => void measuredMushaf.load().catch(() => undefined), []);
+  // Whoever opens the index is about to read.
+  useEffect(prepareReader, []);
 
   return (
     <List

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layout } from '@/components/ui/layout';
 import { haptics } from '@/lib/device/haptics';
@@ -31,10 +31,13 @@ export function PinchToResize({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView style={layout.fill}>
       <GestureDetector gesture={pinch} touchAction="pan-y">
-        <View collapsable={false} style={layout.fill}>
+        <View collapsable={false} style={styles.surface}>
           {children}
         </View>
       </GestureDetector>
     </GestureHandlerRootView>
   );
 }
+
+// In a browser the detector sets these once the text is laid out, which would restyle every word.
+const styles = StyleSheet.create({ surface: { flex: 1, touchAction: 'pan-y', userSelect: 'none' } });
