@@ -48,11 +48,7 @@ export function QuranPassage({ first, last }: Ayat) {
   const fontSize = useStored(settings, ({ quranFontPt }) => Math.max(18, Math.round(quranFontPt * PASSAGE_SCALE)));
   const [width, setWidth] = useState(0);
   return (
-    // A screen that is covered reports no width, and must keep its height meanwhile.
-    <View
-      style={{ alignSelf: 'stretch' }}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <View style={{ alignSelf: 'stretch' }} onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}>
       <Await resource={measuredMushaf}>
         {(mushaf) => width > 0 && <SetPassage typesetting={{ mushaf, fontSize, width }} first={first} last={last} />}
       </Await>

@@ -14,7 +14,7 @@ export function wordStyle(fontSize: number, lineHeight: number, color: string): 
   if (known) return known;
 
   const above = Math.round(TOP_ROOM * fontSize);
-  const { word } = StyleSheet.create({
+  const { word } = StyleSheet.create<{ word: TextStyle }>({
     word: {
       position: 'absolute',
       top: -above,

@@ -41,7 +41,7 @@ export const AyahNotes = memo(function AyahNotes({ ayah, top, width, onHeight }:
   return (
     <View
       style={[styles.notes, { top, width }]}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight?.(ayah, Math.ceil(layout.height))}
+      onLayout={({ nativeEvent: { layout } }) => onHeight?.(ayah, Math.ceil(layout.height))}
     >
       {showTranslation && (
         <Await resource={surahTranslation(ref.surah)}>

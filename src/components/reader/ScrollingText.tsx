@@ -98,11 +98,11 @@ export function ScrollingText({
       showsVerticalScrollIndicator={false}
       scrollsToTop={false}
       scrollEventThrottle={1}
-      // A browser sends a last event after the view is removed or hidden, with no height and an offset of zero.
+      // A browser sends a last event after the view is removed, with no height and an offset of zero.
       onScroll={({ nativeEvent: { layoutMeasurement, contentOffset } }) =>
         layoutMeasurement.height > 0 && driver.scrolled(contentOffset.y)
       }
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && scroller.resize(layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => scroller.resize(layout.height)}
       onContentSizeChange={repeatJump}
       onTouchStart={() => driver.setTouching(true)}
       onTouchEnd={() => driver.setTouching(false)}

@@ -17,6 +17,7 @@ export function QuranSearch({ children }: { children: ReactNode }) {
   const [typed, setTyped] = useState('');
   // Typing stays smooth while the results catch up.
   const asked = useDeferredValue(typed);
+  const searching = asked.trim() !== '';
 
   // It outlasts the field's focus: hiding the recent searches on blur would move the row that is being tapped.
   const [engaged, setEngaged] = useState(false);
@@ -43,14 +44,10 @@ export function QuranSearch({ children }: { children: ReactNode }) {
           onSubmitEditing={() => rememberSearch(typed)}
         />
       </View>
-      {asked.trim() === '' ? (
-        <>
-          {engaged && <RecentSearches onChoose={setTyped} />}
-          <View style={layout.fill}>{children}</View>
-        </>
-      ) : (
-        <Answer typed={asked} onOpen={open} />
-      )}
+      {searching ? <Answer typed={asked} onOpen={open} /> : engaged && <RecentSearches onChoose={setTyped} />}
+      <View aria-hidden={searching} style={searching ? layout.concealed : layout.fill}>
+        {children}
+      </View>
     </View>
   );
 }
