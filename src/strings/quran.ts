@@ -20,6 +20,7 @@ export const quran = {
     sections: 'أقسام الفهرس',
     surahs: 'السور',
     juz: 'الأجزاء',
+    quartersOf: (juz: number) => `أرباع الجزء ${arabicDigits(juz)}`,
     places: 'العلامات',
     resume: 'تابع القراءة',
     begin: 'ابدأ القراءة',

@@ -14,6 +14,7 @@ import { gap, size } from '@/theme/metrics';
 
 interface AyahRowProps {
   id: AyahId;
+  title?: string;
   caption: string;
   link: Href;
   accessory?: ReactNode;
@@ -22,9 +23,10 @@ interface AyahRowProps {
 const OPENING_WORDS = 5;
 
 /** A place in the Quran, known by its opening words. */
-export function AyahRow({ id, caption, link, accessory }: AyahRowProps) {
+export function AyahRow({ id, title, caption, link, accessory }: AyahRowProps) {
   const colors = useTheme();
   const text = useResource(mushafText).value;
+  const words = text ? wordsOf(itemAt(text, id)) : ['\u00a0'];
   return (
     <View style={styles.row}>
       <Touchable
@@ -32,7 +34,12 @@ export function AyahRow({ id, caption, link, accessory }: AyahRowProps) {
         style={styles.place}
         pressedStyle={{ backgroundColor: colors.actionTint }}
       >
-        <Text variant="quran">{text ? wordsOf(itemAt(text, id)).slice(0, OPENING_WORDS).join(' ') : '\u00a0'}</Text>
+        {title && <Text variant="strong">{title}</Text>}
+        <Text variant="quran">
+          {words.slice(0, OPENING_WORDS).join(' ')}
+          {/* A cut can change an ayah's sense, so it is always shown. */}
+          {words.length > OPENING_WORDS && <Text tone="textQuiet"> …</Text>}
+        </Text>
         <Text variant="caption" tone="textSecondary">
           {caption}
         </Text>

@@ -9,7 +9,7 @@ import { showNotice } from '@/lib/notices/notices';
 import { ayahLink, placeLink } from '@/lib/quran/links';
 import type { Bookmark } from '@/lib/quran/places';
 import { citation } from '@/lib/quran/quotation';
-import { idOf, quarterStarts, type Surah } from '@/lib/quran/structure';
+import { firstAyahOfJuz, idOf, QUARTERS_PER_JUZ, quarterStarts, type Surah } from '@/lib/quran/structure';
 import { localDateKey } from '@/lib/time/dateKey';
 import { common } from '@/strings/common';
 import { fullDate } from '@/strings/dates';
@@ -21,6 +21,8 @@ import { NumberBadge } from './NumberBadge';
 
 export type IndexEntry = { key: string } & (
   | { kind: 'surah'; surah: Surah }
+  /** `open` lists its quarters beneath it. */
+  | { kind: 'juz'; juz: number; open: boolean; toggle: () => void }
   | { kind: 'quarter'; quarter: number }
   | { kind: 'title'; title: string }
   /** `remove` returns the way to undo it. */
@@ -41,14 +43,41 @@ function SurahItem({ surah: { number, name, meccan, ayahCount, firstAyah } }: { 
   );
 }
 
-function QuarterItem({ quarter }: { quarter: number }) {
-  const id = itemAt(quarterStarts, quarter);
+type Fields<Kind> = Omit<Extract<IndexEntry, { kind: Kind }>, 'key' | 'kind'>;
+
+function JuzItem({ juz, open, toggle }: Fields<'juz'>) {
+  const id = firstAyahOfJuz(juz);
   return (
-    <AyahRow id={id} link={ayahLink(id)} caption={common.facts(quran.quarter(quarter), citation(id), pageLabel(id))} />
+    <AyahRow
+      id={id}
+      link={ayahLink(id)}
+      title={quran.juz(juz)}
+      caption={common.facts(quran.quarter((juz - 1) * QUARTERS_PER_JUZ), citation(id), pageLabel(id))}
+      accessory={
+        <IconButton
+          outlined
+          icon={open ? 'chevron-up' : 'chevron-down'}
+          label={quran.index.quartersOf(juz)}
+          aria-expanded={open}
+          onPress={toggle}
+          style={styles.accessory}
+        />
+      }
+    />
   );
 }
 
-function SavedItem({ place, remove }: Omit<Extract<IndexEntry, { kind: 'saved' }>, 'key' | 'kind'>) {
+function QuarterItem({ quarter }: Fields<'quarter'>) {
+  const id = itemAt(quarterStarts, quarter);
+  const caption = common.facts(quran.quarter(quarter), citation(id), pageLabel(id));
+  return (
+    <View style={[styles.quarter, { backgroundColor: useTheme().recessed }]}>
+      <AyahRow id={id} link={ayahLink(id)} caption={caption} />
+    </View>
+  );
+}
+
+function SavedItem({ place, remove }: Fields<'saved'>) {
   const id = idOf(place);
   const name = citation(id);
   const onRemove = () => showNotice(quran.index.removed(name), { label: common.undo, run: remove() });
@@ -58,7 +87,7 @@ function SavedItem({ place, remove }: Omit<Extract<IndexEntry, { kind: 'saved' }
       link={placeLink(place)}
       caption={common.facts(name, pageLabel(id), fullDate(localDateKey(new Date(place.updatedAt))))}
       accessory={
-        <IconButton icon="trash-outline" label={quran.index.remove(name)} onPress={onRemove} style={styles.remove} />
+        <IconButton icon="trash-outline" label={quran.index.remove(name)} onPress={onRemove} style={styles.accessory} />
       }
     />
   );
@@ -78,6 +107,8 @@ export function IndexItem({ entry }: { entry: IndexEntry }) {
   switch (entry.kind) {
     case 'surah':
       return <SurahItem surah={entry.surah} />;
+    case 'juz':
+      return <JuzItem juz={entry.juz} open={entry.open} toggle={entry.toggle} />;
     case 'quarter':
       return <QuarterItem quarter={entry.quarter} />;
     case 'title':
@@ -89,5 +120,6 @@ export function IndexItem({ entry }: { entry: IndexEntry }) {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: size.pageMargin, paddingVertical: gap[8] },
-  remove: { marginEnd: gap[4] },
+  accessory: { marginEnd: gap[12] },
+  quarter: { paddingStart: gap[12] },
 });

@@ -19,10 +19,16 @@ const titleEntry = (title: string): IndexEntry => ({ kind: 'title', key: title, 
 
 const SURAH_ENTRIES = surahs.map((surah): IndexEntry => ({ kind: 'surah', key: surah.name, surah }));
 
-const JUZ_ENTRIES = quarterStarts.flatMap((_, quarter): IndexEntry[] => [
-  ...(quarter % QUARTERS_PER_JUZ === 0 ? [titleEntry(quran.juz(quarter / QUARTERS_PER_JUZ + 1))] : []),
-  { kind: 'quarter', key: `quarter ${quarter}`, quarter },
-]);
+function useJuzEntries(): IndexEntry[] {
+  const [opened, setOpened] = useState<readonly number[]>([]);
+  return quarterStarts.flatMap((_, quarter): IndexEntry[] => {
+    const juz = Math.floor(quarter / QUARTERS_PER_JUZ) + 1;
+    const open = opened.includes(juz);
+    if (quarter % QUARTERS_PER_JUZ > 0) return open ? [{ kind: 'quarter', key: `quarter ${quarter}`, quarter }] : [];
+    const toggle = () => setOpened(open ? opened.filter((each) => each !== juz) : [...opened, juz]);
+    return [{ kind: 'juz', key: `juz ${juz}`, juz, open, toggle }];
+  });
+}
 
 function useSavedEntries<Item extends Bookmark>(title: string, list: Entry<Item[]>): IndexEntry[] {
   const entries = useStored(list).map((place, at): IndexEntry => ({
@@ -37,16 +43,17 @@ function useSavedEntries<Item extends Bookmark>(title: string, list: Entry<Item[
 export function QuranIndex() {
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('surahs');
   const places = [
-    ...useSavedEntries(quran.index.recent, readingPlaces),
     ...useSavedEntries(quran.index.bookmarks, bookmarks),
+    ...useSavedEntries(quran.index.recent, readingPlaces),
   ];
+  const juz = useJuzEntries();
 
   // Whoever opens the index is about to read.
   useEffect(prepareReader, []);
 
   return (
     <List
-      data={{ surahs: SURAH_ENTRIES, juz: JUZ_ENTRIES, places }[section]}
+      data={{ surahs: SURAH_ENTRIES, juz, places }[section]}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => <IndexItem entry={item} />}
