@@ -1,4 +1,5 @@
 import { button, expect, miniPlayer, openPlayer, test } from './support/listening';
+import { seedSettings } from './support/reader';
 
 const ayah = (page, key) => page.getByTestId(`ayah-${key.replace(':', '-')}`).first();
 
@@ -33,13 +34,20 @@ test('play from here recites 55:1–13 after the basmala, each ayah once and in 
   await expect(page.getByTestId('recited-ayah')).toHaveCount(0);
 });
 
-test('the recited ayah is kept in view across pages', async ({ page, host, audio }) => {
-  host.answer = restingAt('018022');
-  await chooseInSheet(page, '18:14', 'استمع من هنا');
-  await expect.poll(audio.titles, { timeout: 60_000 }).toContain('الكهف، الآية ٢٢');
-  await expectMarked(page, '18:22');
-  await expect(ayah(page, '18:14')).not.toBeInViewport();
-});
+for (const [view, changes] of Object.entries({
+  'flowing text': {},
+  'the printed page': { printedPage: true },
+  'ayah by ayah': { showTafsir: true },
+})) {
+  test(`in ${view}, the recited ayah is kept in view across pages`, async ({ page, host, audio }) => {
+    await seedSettings(page, changes);
+    host.answer = restingAt('018022');
+    await chooseInSheet(page, '18:14', 'استمع من هنا');
+    await expect.poll(audio.titles, { timeout: 60_000 }).toContain('الكهف، الآية ٢٢');
+    await expectMarked(page, '18:22');
+    await expect(ayah(page, '18:14')).not.toBeInViewport();
+  });
+}
 
 test('a reader who scrolls away is not pulled back', async ({ page, host, audio }) => {
   host.answer = restingAt('018010');

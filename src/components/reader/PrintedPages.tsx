@@ -65,10 +65,21 @@ export function PrintedPages({
     focused,
   );
 
+  // A mouse ends its drag with a click, which is no tap.
+  const [pointer] = useState(() => {
+    let dragged = false;
+    return {
+      setDragged: (value: boolean) => void (dragged = value),
+      touch: { ...touch, onPress: () => dragged || touch.onPress() },
+    };
+  });
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .activeOffsetX([-12, 12])
+    .onBegin(() => pointer.setDragged(false))
+    .onStart(() => pointer.setDragged(true))
     .onUpdate(({ translationX }) => shift.setValue(page * stride + translationX))
     .onEnd(({ translationX, velocityX }, completed) => {
       const reach = translationX + velocityX * COASTING_SECONDS;
@@ -83,17 +94,19 @@ export function PrintedPages({
 
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
-      <View
-        style={styles.window}
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasuredHeight(layout.height)}
-      >
+      <View style={styles.window} onLayout={({ nativeEvent: { layout } }) => setMeasuredHeight(layout.height)}>
         {drawn.map((each) => (
           <Animated.View
             key={each}
             {...(each === page ? {} : OUT_OF_REACH)}
             style={[StyleSheet.absoluteFill, { transform: [{ translateX: Animated.subtract(shift, each * stride) }] }]}
           >
-            <PrintedSheet page={each} height={measuredHeight} {...{ mushaf, print, width, marks, touch }} />
+            <PrintedSheet
+              page={each}
+              height={measuredHeight}
+              touch={pointer.touch}
+              {...{ mushaf, print, width, marks }}
+            />
           </Animated.View>
         ))}
       </View>
