@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { onForegroundChange } from '@/lib/device/foreground';
 import { showFailure } from '@/lib/notices/notices';
 import { common } from '@/strings/common';
 import { seal, unseal } from './envelope';
@@ -25,9 +26,14 @@ export interface Entry<T> {
 
 const unsaved = new Set<() => void>();
 
+const saveUnsaved = () => [...unsaved].forEach((save) => save());
+
+// The notice is long gone by the time the user has left to make room.
+onForegroundChange(saveUnsaved);
+
 function reportUnsaved(save: () => void) {
   unsaved.add(save);
-  showFailure(common.saveFailed, { label: common.retry, run: () => [...unsaved].forEach((retry) => retry()) });
+  showFailure(common.saveFailed, { label: common.retry, run: saveUnsaved });
 }
 
 export function defineEntry<T>(key: string, schema: ZodType<T>, defaults: T): Entry<T> {

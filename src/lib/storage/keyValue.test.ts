@@ -16,9 +16,9 @@ async function oldDisk() {
   return disk;
 }
 
-// Three rows and a marker are written, then four rows are removed.
-const STEPS = [0, 1, 2, 3, 4, 5, 6, 7];
-const MARKER_STEP = 3;
+// The old marker, three rows and the new marker are written, then four rows are removed.
+const STEPS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
+const MARKER_STEP = 4;
 
 test.each(STEPS)('a failure at step %i of a replacement is all or nothing, and says which', async (step) => {
   const disk = await oldDisk();
@@ -41,7 +41,7 @@ test.each(STEPS)('dying at step %i leaves one whole generation, and the next lau
   expect(disk.rows.get('not-ours')).toBe('kept');
 });
 
-test.each([4, 5, 6, 7])('a marker that is written but reported failed is safe to die after, at %i', async (step) => {
+test.each([5, 6, 7, 8])('a marker that is written but reported failed is safe to die after, at %i', async (step) => {
   const disk = await oldDisk();
   disk.afterWrite = failAt(MARKER_STEP);
   disk.beforeWrite = failAt(step, true);
@@ -55,4 +55,18 @@ test('two replacements at once do not mix', async () => {
   const { replaceEverything } = start(disk);
   await Promise.all([replaceEverything(itemsOf(OLD)), replaceEverything(itemsOf(NEW))]);
   expect(await contentsOf(start(disk))).toEqual(NEW);
+});
+
+test('losing the marker loses nothing else', async () => {
+  const disk = await oldDisk();
+  expect(disk.rows.delete('1/complete')).toBe(true);
+  expect(await contentsOf(start(disk))).toEqual(OLD);
+});
+
+test.each([1, 2, 3, 4])('dying at step %i of replacing an empty store leaves it empty', async (step) => {
+  const disk = createDisk();
+  disk.beforeWrite = failAt(step, true);
+  await Promise.allSettled([start(disk).replaceEverything(itemsOf(NEW))]);
+  disk.beforeWrite = () => {};
+  expect(await contentsOf(start(disk))).toEqual({});
 });

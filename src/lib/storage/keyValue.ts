@@ -38,9 +38,17 @@ async function removeGenerationsBut(kept: number, storedKeys?: readonly string[]
 const tidy = (kept: number, storedKeys?: readonly string[]) =>
   removeGenerationsBut(kept, storedKeys).catch(() => undefined);
 
+/** With no marker it is the oldest present, so that losing the marker's row does not clear the only data there is. */
+function currentGeneration(storedKeys: readonly string[]): number {
+  const marked = storedKeys.filter(isMarker).map(generationOf);
+  if (marked.length > 0) return Math.max(...marked);
+  const present = storedKeys.map(generationOf).filter((generation) => generation >= 0);
+  return present.length > 0 ? Math.min(...present) : 0;
+}
+
 async function readContents(readNow: (key: string) => boolean): Promise<Contents> {
   const storedKeys = await AsyncStorage.getAllKeys();
-  const generation = Math.max(0, ...storedKeys.filter(isMarker).map(generationOf));
+  const generation = currentGeneration(storedKeys);
   const current = storedKeys.filter((key) => generationOf(key) === generation);
   const texts: Contents['texts'] = new Map(current.map((key) => [withoutGeneration(key), undefined]));
 
@@ -97,6 +105,8 @@ async function writeNextGeneration(items: readonly StoredItem[]): Promise<void> 
   const generation = previous + 1;
   try {
     await removeGenerationsBut(previous);
+    // Or a half-written generation would be the oldest present.
+    await AsyncStorage.setItem(`${previous}/${MARKER}`, '1');
     if (items.length > 0) await AsyncStorage.multiSet(items.map(({ key, text }) => [`${generation}/${key}`, text]));
     await AsyncStorage.setItem(`${generation}/${MARKER}`, '1');
   } catch (error) {
