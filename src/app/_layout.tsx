@@ -1,10 +1,11 @@
 import { Stack } from 'expo-router';
 import { PrayerServices } from '@/components/prayer/PrayerServices';
 import { AppFrame } from '@/components/shell/AppFrame';
+import { CrashedScreen } from '@/components/shell/CrashScreen';
 import { Themed } from '@/components/shell/Themed';
 import { useLaunch } from '@/components/shell/useLaunch';
 
-export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+export { CrashedApp as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 const PAGE = { headerShown: false } as const;
 
@@ -21,7 +22,10 @@ export default function RootLayout() {
   return (
     <Themed>
       <AppFrame>
-        <Stack screenOptions={({ route }) => (route.name.startsWith('sheet/') ? SHEET : PAGE)} />
+        <Stack
+          unstable_screenErrorBoundary={CrashedScreen}
+          screenOptions={({ route }) => (route.name.startsWith('sheet/') ? SHEET : PAGE)}
+        />
         <PrayerServices />
       </AppFrame>
     </Themed>

@@ -1,27 +1,43 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Message } from '@/components/ui/Message';
 import { RightToLeft } from '@/components/ui/RightToLeft';
+import { Screen } from '@/components/ui/Screen';
 import { common } from '@/strings/common';
 import { useTheme } from '@/theme/appearance';
 import { Themed } from './Themed';
 
-function Apology({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
+type Retry = Pick<ErrorBoundaryProps, 'retry'>;
+
+function Apology({ retry }: Retry) {
+  const action = { label: common.retry, run: () => void retry() };
+  return <Message icon="alert-circle-outline" {...common.crash} action={action} />;
+}
+
+/** Takes one screen's place. The rest of the app still runs, so a fault that repeats can be left behind. */
+export function CrashedScreen({ retry }: Retry) {
+  const goHome = <Button label={common.notFound.goHome} onPress={() => router.dismissTo('/')} />;
+  return (
+    <Screen title={common.appName} parent="/" footer={goHome}>
+      <Apology retry={retry} />
+    </Screen>
+  );
+}
+
+function Page({ retry }: Retry) {
   return (
     <RightToLeft style={[layout.fill, { backgroundColor: useTheme().page }]}>
-      <Message
-        icon="alert-circle-outline"
-        {...common.crash}
-        action={{ label: common.retry, run: () => void retry() }}
-      />
+      <Apology retry={retry} />
     </RightToLeft>
   );
 }
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+/** For a crash in what surrounds the screens. */
+export function CrashedApp({ retry }: Retry) {
   return (
     <Themed>
-      <Apology retry={retry} />
+      <Page retry={retry} />
     </Themed>
   );
 }
