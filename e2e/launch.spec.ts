@@ -24,7 +24,9 @@ for (const [name, address, stored, landmark, needed] of LAUNCHES) {
     await page.waitForLoadState('networkidle');
 
     const content = paths.flatMap((path) => /\/content\/(\w+)/.exec(path)?.[1] ?? []);
-    expect([...new Set(content)].sort()).toEqual(needed);
+    expect(content.sort()).toEqual(needed);
+    const fonts = paths.filter((path) => path.endsWith('.ttf'));
+    expect(fonts).toEqual([...new Set(fonts)]);
     expect(paths.filter((path) => /\.(js|wasm)$/.test(path))).toEqual([expect.stringContaining('/entry-')]);
   });
 }

@@ -5,8 +5,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import hafs from '@assets/content/quran_font.ttf';
 import { fonts } from '@/theme/type';
+import { addFont } from './addFont';
 
 export const loadInterfaceFonts = (): Promise<void> =>
   loadAsync({ ...Ionicons.font, [fonts.regular]: plexRegular, [fonts.strong]: plexSemiBold, [fonts.prose]: amiri });
 
-export const loadQuranFont = (): Promise<void> => loadAsync({ [fonts.quran]: hafs });
+export const loadQuranFont = (): Promise<void> => addFont(fonts.quran, hafs);
