@@ -52,3 +52,18 @@ test('a goal is refused outside its range, taken in either kind of digit, and le
   await expect(described(page, '١ يناير، تحقق هدف واحد')).toBeVisible();
   await expect(page.getByTestId('streak')).toContainText('يومان');
 });
+
+test('the streak and the weeks reach into months that launch did not read', async ({ page }) => {
+  await page.evaluate((day) => {
+    for (let ago = 1; ago <= 400; ago++) {
+      const date = new Date(Date.UTC(2027, 0, 1 - ago)).toISOString().slice(0, 10);
+      const key = `0/log/reading/${date.slice(0, 7)}`;
+      const days = JSON.parse(localStorage.getItem(key))?.data;
+      localStorage.setItem(key, JSON.stringify({ v: 1, data: { ...days, [date]: day } }));
+    }
+  }, reading(4));
+  await page.reload();
+  await expect(page.getByTestId('streak')).toContainText('٤٠٢');
+  await page.getByRole('radio', { name: 'أسبوعي' }).click();
+  await expect(described(page.getByTestId('chart-pages'), 'أسبوع ٥ ديسمبر، ٢٨ من ٢٨')).toBeVisible();
+});

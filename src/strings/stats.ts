@@ -40,6 +40,7 @@ export const statsText = {
   consistency: 'المواظبة',
   streak: (days: number) =>
     days === 0 ? 'حقّق هدفًا اليوم لتبدأ سلسلتك' : `سلسلتك الحالية: ${counted(days, nouns.day)}`,
+  countingStreak: 'سلسلتك الحالية: …',
   calendarNote: 'يُحتسب اليوم إذا تحقق فيه أي هدف، وكل نقطة هدف تحقق.',
   goalsMet: ['لم يتحقق هدف', 'تحقق هدف واحد', 'تحقق هدفان', 'تحققت الأهداف الثلاثة'],
   monthName(date: DateKey) {

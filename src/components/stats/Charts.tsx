@@ -6,7 +6,8 @@ import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import type { DateKey } from '@/lib/time/dateKey';
 import { GOAL_KINDS } from '@/lib/tracking/goals';
-import { recentTotals, type History, type Period, type Total } from '@/lib/tracking/history';
+import { recentTotals, type Period, type Total } from '@/lib/tracking/history';
+import { useRecentHistory } from '@/lib/tracking/useHistory';
 import { common } from '@/strings/common';
 import { statsText } from '@/strings/stats';
 import { Bars } from './Bars';
@@ -28,7 +29,8 @@ function BarText({ period, start, done, goal }: Total & { period: Period }) {
   );
 }
 
-export function Charts({ history, date }: { history: History; date: DateKey }) {
+export function Charts({ date }: { date: DateKey }) {
+  const history = useRecentHistory(date);
   const [period, setPeriod] = useState<Period>('day');
   return (
     <View style={layout.stack}>

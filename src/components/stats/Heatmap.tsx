@@ -9,12 +9,14 @@ import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { lazyResource } from '@/lib/content/resource';
 import { monthOf, shiftDate, type DateKey } from '@/lib/time/dateKey';
-import { FIRST_WEEKDAY, progressOn, streakUntil, type History } from '@/lib/tracking/history';
+import { FIRST_WEEKDAY, progressOn } from '@/lib/tracking/history';
 import { goalsMet } from '@/lib/tracking/progress';
+import { useMonthHistory } from '@/lib/tracking/useHistory';
 import { statsText, WEEKDAY_LETTERS } from '@/strings/stats';
 import { HeatmapDay } from './HeatmapDay';
+import { Streak } from './Streak';
 
-const calendar = lazyResource(() => import('react-native-calendars/src/calendar'));
+export const calendar = lazyResource(() => import('react-native-calendars/src/calendar'));
 
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
 const WEEK = [...WEEKDAY_LETTERS.slice(FIRST_WEEKDAY), ...WEEKDAY_LETTERS.slice(0, FIRST_WEEKDAY)];
@@ -33,9 +35,10 @@ function WeekdayLetters() {
   );
 }
 
-export function Heatmap({ history, date }: { history: History; date: DateKey }) {
+export function Heatmap({ date }: { date: DateKey }) {
   const [turnedTo, setTurnedTo] = useState<DateKey>();
   const shown = turnedTo ?? firstOfMonth(date);
+  const history = useMonthHistory(shown);
   const turn = (days: number) => setTurnedTo(firstOfMonth(shiftDate(shown, days)));
 
   function Day({ date: cell }: { date?: DateData }) {
@@ -46,9 +49,7 @@ export function Heatmap({ history, date }: { history: History; date: DateKey }) 
 
   return (
     <Card padded title={statsText.consistency} note={statsText.calendarNote}>
-      <Text testID="streak" variant="strong">
-        {statsText.streak(streakUntil(history, date))}
-      </Text>
+      <Streak date={date} />
       <View style={layout.row}>
         <IconButton outlined icon={BACKWARD} label={statsText.previousMonth} onPress={() => turn(-1)} />
         <Text aria-live="polite" align="center" style={layout.fill}>

@@ -1,24 +1,22 @@
-import { Spinner } from '@/components/ui/Await';
-import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
+import { useGrowingCount } from '@/components/ui/useGrowingCount';
+import { useResource } from '@/lib/content/useResource';
 import { useToday } from '@/lib/time/useToday';
-import { useHistory } from '@/lib/tracking/useHistory';
-import { common } from '@/strings/common';
 import { statsText } from '@/strings/stats';
 import { Charts } from './Charts';
 import { GoalsCard } from './GoalsCard';
-import { Heatmap } from './Heatmap';
+import { calendar, Heatmap } from './Heatmap';
 
 export function StatsScreen() {
   const date = useToday();
-  const { history, failed, retry } = useHistory();
+  const { value, failed } = useResource(calendar);
+  // The charts are out of view at first, and loading Skia for them would hold up the calendar.
+  const chartsDue = useGrowingCount(0, value || failed ? 1 : 0) > 0;
   return (
     <Screen title={statsText.title} parent="/more">
       <GoalsCard date={date} />
-      {history && <Heatmap history={history} date={date} />}
-      {history && <Charts history={history} date={date} />}
-      {failed && <Banner failure text={common.readFailed} action={{ label: common.retry, run: retry }} />}
-      {!history && !failed && <Spinner />}
+      <Heatmap date={date} />
+      {chartsDue && <Charts date={date} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { dateParts, shiftDate, type DateKey } from '@/lib/time/dateKey';
+import { dateParts, monthOf, shiftDate, type DateKey } from '@/lib/time/dateKey';
 import { goalHistory, goalsOn, type GoalKind } from './goals';
 import { prayerLog } from './prayerLog';
 import { goalsMet, progressOf, type DailyProgress, type Progress } from './progress';
@@ -8,28 +8,40 @@ import { tasbihLog } from './tasbihLog';
 /** Saturday, with Sunday as 0. */
 export const FIRST_WEEKDAY = 6;
 
-/** Every log that goals are set for, and the goals. */
-export async function loadHistory() {
+/** One month of every log that goals are set for, and the goals. */
+export async function loadMonth(month: string) {
   const [prayers, reading, tasbih, goals] = await Promise.all([
-    prayerLog.loadAll(),
-    readingLog.loadAll(),
-    tasbihLog.loadAll(),
+    prayerLog.month(month).load(),
+    readingLog.month(month).load(),
+    tasbihLog.month(month).load(),
     goalHistory.load(),
   ]);
   return { prayers, reading, tasbih, goals };
 }
 
-export type History = Awaited<ReturnType<typeof loadHistory>>;
+export type History = Awaited<ReturnType<typeof loadMonth>>;
 
 export const progressOn = ({ prayers, reading, tasbih, goals }: History, date: DateKey): DailyProgress =>
   progressOf({ prayers: prayers[date], reading: reading[date], tasbih: tasbih[date] }, goalsOn(goals, date));
 
-/** Consecutive days with any goal met. Today does not break the streak while it can still be met. */
-export function streakUntil(history: History, today: DateKey): number {
-  const counts = (daysAgo: number) => goalsMet(progressOn(history, shiftDate(today, -daysAgo))) > 0;
-  let earlierDays = 0;
-  while (counts(earlierDays + 1)) earlierDays += 1;
-  return earlierDays + Number(counts(0));
+// A streak of years is counted in spells, between which the screen draws and answers.
+const MONTHS_A_SPELL = 6;
+
+/**
+ * Consecutive days with any goal met. Today does not break the streak while it can still be met. Only the months that
+ * the streak reaches are read.
+ */
+export async function streakUntil(today: DateKey, historyOf: (month: string) => Promise<History>): Promise<number> {
+  let streak = 0;
+  for (let date = today, months = 1; ; months++) {
+    const month = monthOf(date);
+    const history = await historyOf(month);
+    for (; monthOf(date) === month; date = shiftDate(date, -1)) {
+      if (goalsMet(progressOn(history, date)) > 0) streak += 1;
+      else if (date !== today) return streak;
+    }
+    if (months % MONTHS_A_SPELL === 0) await new Promise((resolve) => setTimeout(resolve));
+  }
 }
 
 export type Period = 'day' | 'week';
