@@ -15,11 +15,15 @@ function Apology({ retry }: Retry) {
   return <Message icon="alert-circle-outline" {...common.crash} action={action} />;
 }
 
+function goHome() {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
+
 /** Takes one screen's place. The rest of the app still runs, so a fault that repeats can be left behind. */
 export function CrashedScreen({ retry }: Retry) {
-  const goHome = <Button label={common.notFound.goHome} onPress={() => router.dismissTo('/')} />;
   return (
-    <Screen title={common.appName} parent="/" footer={goHome}>
+    <Screen title={common.appName} parent="/" footer={<Button label={common.notFound.goHome} onPress={goHome} />}>
       <Apology retry={retry} />
     </Screen>
   );
