@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useGrowingCount } from '@/components/ui/useGrowingCount';
 import { adhkarLog, countDhikr, countsIn, nextUnfinished, setCounts, unfinishedIn } from '@/lib/adhkar/adhkarLog';
 import type { Chapter } from '@/lib/adhkar/chapters';
 import { itemAt } from '@/lib/content/itemAt';
@@ -18,6 +19,10 @@ import { gap } from '@/theme/metrics';
 import { DhikrCard } from './DhikrCard';
 import { useCardScroll } from './useCardScroll';
 
+const FIRST_CARDS = 3;
+// Scrolling to a card needs a screenful below it, even of the shortest cards.
+const CARDS_A_SCREEN = 6;
+
 interface ChapterCountersProps {
   chapter: Chapter;
   mushaf: MushafText;
@@ -30,9 +35,11 @@ export function ChapterCounters({ chapter, mushaf, openAt }: ChapterCountersProp
   const day = useLoggedDay(adhkarLog, date);
   const [lastCounted, setLastCounted] = useState({ date, place: openAt ?? 0 });
   const current = nextUnfinished(day, chapter, lastCounted.date === date ? lastCounted.place : 0);
-  const { scroller, measure, scrollTo } = useCardScroll(openAt ?? current ?? 0);
+  const opensAt = openAt ?? current ?? 0;
+  const { scroller, measure, scrollTo } = useCardScroll(opensAt);
   const counts = countsIn(day, chapter);
   const total = chapter.adhkar.length;
+  const drawn = useGrowingCount(opensAt === 0 ? FIRST_CARDS : opensAt + CARDS_A_SCREEN, total);
 
   function count(place: number) {
     const now = today();
@@ -59,7 +66,7 @@ export function ChapterCounters({ chapter, mushaf, openAt }: ChapterCountersProp
         <ProgressBar label={adhkarText.progress} done={total - unfinishedIn(day, chapter).length} goal={total} />
       </View>
       <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.cards}>
-        {chapter.adhkar.map((dhikr, place) => (
+        {chapter.adhkar.slice(0, drawn).map((dhikr, place) => (
           <View key={place} onLayout={(event) => measure(place, event)} style={styles.card}>
             <DhikrCard
               dhikr={dhikr}
@@ -70,10 +77,12 @@ export function ChapterCounters({ chapter, mushaf, openAt }: ChapterCountersProp
             />
           </View>
         ))}
-        <View style={layout.stack}>
-          {current === undefined && <Banner icon="checkmark-circle-outline" text={adhkarText.finished} />}
-          <Button icon="refresh" label={adhkarText.restart} disabled={!counts.some(Boolean)} onPress={restart} />
-        </View>
+        {drawn === total && (
+          <View style={layout.stack}>
+            {current === undefined && <Banner icon="checkmark-circle-outline" text={adhkarText.finished} />}
+            <Button icon="refresh" label={adhkarText.restart} disabled={!counts.some(Boolean)} onPress={restart} />
+          </View>
+        )}
       </ScrollView>
     </>
   );

@@ -3,14 +3,14 @@ import { NotFound } from '@/components/ui/NotFound';
 import { Screen } from '@/components/ui/Screen';
 import { chaptersOf, isQuran, type Chapter } from '@/lib/adhkar/chapters';
 import { occasions } from '@/lib/adhkar/occasions';
-import { mushafText } from '@/lib/quran/text';
+import { measuredMushaf } from '@/lib/quran/typeset/loadMushaf';
 import { ChapterCounters } from './ChapterCounters';
 
 /** Waits for the Quran where it is quoted, so that no card changes height once shown. */
 function ChapterBody({ chapter, openAt }: { chapter: Chapter; openAt?: number }) {
   const counters = (mushaf: readonly string[]) => <ChapterCounters chapter={chapter} mushaf={mushaf} openAt={openAt} />;
   const quotesQuran = chapter.adhkar.some(({ parts }) => parts.some(isQuran));
-  return quotesQuran ? <Await resource={mushafText}>{counters}</Await> : counters([]);
+  return quotesQuran ? <Await resource={measuredMushaf}>{({ text }) => counters(text)}</Await> : counters([]);
 }
 
 /** `number` and `dhikr` are as the address gives them, from 1. */

@@ -1,4 +1,5 @@
 import { router, type Href } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { List } from '@/components/ui/List';
@@ -23,6 +24,8 @@ interface ContentsScreenProps {
 /** A section's groups, or a group's articles. */
 export function ContentsScreen({ heading, parent, entries, listFirst = false }: ContentsScreenProps) {
   const introduced = heading.blocks.length > 0;
+  // A list draws its footer at once, and this one is long and sets an ayah.
+  const [nearEnd, setNearEnd] = useState(false);
   const introduction = (
     <View style={[layout.margins, layout.stack, styles.introduction]}>
       {heading.subtitle ? <Text tone="textSecondary">{heading.subtitle}</Text> : null}
@@ -39,7 +42,8 @@ export function ContentsScreen({ heading, parent, entries, listFirst = false }: 
       <List
         data={entries}
         ListHeaderComponent={introduced && !listFirst ? introduction : null}
-        ListFooterComponent={introduced && listFirst ? introduction : null}
+        ListFooterComponent={introduced && listFirst && nearEnd ? introduction : null}
+        onEndReached={() => setNearEnd(true)}
         renderItem={({ item: { title, subtitle, link }, index }) => (
           <Row
             title={title}

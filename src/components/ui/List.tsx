@@ -11,10 +11,14 @@ export function Divider() {
 // Lists here are replaced by searches, not prepended to, so holding the old first row in place would mislead.
 const UNANCHORED = { disabled: true };
 
+// The phones' default. A browser's is twice that, which makes a list slow to open.
+const DRAW_DISTANCE = 250;
+
 /** A long, virtualised list of rows. It scrolls itself. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={UNANCHORED}
