@@ -7,7 +7,8 @@ import { useLaunch } from '@/components/shell/useLaunch';
 
 export { CrashedApp as ErrorBoundary } from '@/components/shell/CrashScreen';
 
-const PAGE = { headerShown: false } as const;
+// From iOS 26 a sideways drag anywhere goes back, which would take page turns and sliders. The edge swipe stays.
+const PAGE = { headerShown: false, fullScreenGestureEnabled: false } as const;
 
 const SHEET = {
   ...PAGE,

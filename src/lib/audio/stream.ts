@@ -72,7 +72,7 @@ export function createStream(output: MediaOutput, source: StreamSource, { onHear
       const { position, duration, paused } = output.read();
       const advanced = position > progress.getState().position;
       progress.setState({ position, duration });
-      // The lock screen, a call or unplugged headphones pause and resume it without asking.
+      // The lock screen, a call or, on iOS, unplugged headphones pause and resume it without asking.
       if (paused) return setStatus('paused');
       if (advanced || poll === undefined) progressedAt = Date.now();
       if (advanced && !connection.heard) {
