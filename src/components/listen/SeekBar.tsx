@@ -25,6 +25,8 @@ export function SeekBar() {
         aria-valuetext={clockTime(position)}
         minimumValue={0}
         maximumValue={Math.max(1, duration)}
+        // Without a step, Android divides even a two-hour surah into 128.
+        step={1}
         value={drag?.from ?? position}
         disabled={duration === 0}
         onSlidingStart={() => setDrag({ from: position, to: position })}

@@ -1,4 +1,4 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { common } from '@/strings/common';
 import { useTheme } from '@/theme/appearance';
@@ -13,6 +13,9 @@ interface Question {
   confirmLabel: string;
   destructive?: boolean;
 }
+
+// Otherwise an iPhone held sideways turns upright for the dialog.
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'landscape'];
 
 const pending = createStore<(Question & { resolve: (confirmed: boolean) => void }) | null>(() => null);
 
@@ -32,7 +35,13 @@ export function ConfirmDialog() {
   const question = useStore(pending);
   if (!question) return null;
   return (
-    <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => answer(false)}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={question.title}
+      onRequestClose={() => answer(false)}
+    >
       <RightToLeft style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <View style={[styles.dialog, { backgroundColor: colors.card }]}>
           <Text role="heading" variant="heading">

@@ -14,6 +14,7 @@ export function ProgressBar({ label, done, goal }: ProgressBarProps) {
   const share = Math.min(1, done / goal);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -8,7 +8,8 @@ export function Slider({ label, style, ...props }: SliderProps & { label: string
   return (
     <NativeSlider
       {...props}
-      aria-label={label}
+      // React Native translates `aria-label` only for its own components.
+      accessibilityLabel={label}
       aria-valuemin={props.minimumValue}
       aria-valuemax={props.maximumValue}
       aria-valuenow={props.value}

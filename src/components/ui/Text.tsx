@@ -29,7 +29,9 @@ export function Text({ variant = 'body', tone = 'text', align = 'start', style, 
     textAlign: ALIGNMENTS[align],
     writingDirection: 'rtl',
   };
-  return <NativeText maxFontSizeMultiplier={1.6} {...props} style={[base, style]} />;
+  // React Native reads `aria-live` on views but not on text.
+  const live = props['aria-live'] === 'polite' ? 'polite' : undefined;
+  return <NativeText maxFontSizeMultiplier={1.6} accessibilityLiveRegion={live} {...props} style={[base, style]} />;
 }
 
 /** A run inside a `Text`, marked as a search match. Mark whole words, or their letters lose their joins. */
