@@ -1,11 +1,11 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { NotFound } from '@/components/ui/NotFound';
 import { WordsScreen } from '@/components/wordByWord/WordsScreen';
+import { parseAddress } from '@/lib/quran/reader/address';
 import { refOf, type AyahId } from '@/lib/quran/structure';
-import { ayahOfRoute } from '@/lib/wordByWord/wordsRoute';
 
 export default function WordsRoute() {
-  const id = ayahOfRoute(useLocalSearchParams());
+  const address = parseAddress(useLocalSearchParams());
   // Not `router.setParams`, which would change whichever screen is on top when the recitation moves on.
   const navigation = useNavigation<{ setParams: (params: Record<string, string>) => void }>();
 
@@ -14,5 +14,5 @@ export default function WordsRoute() {
     navigation.setParams({ surah: String(surah), ayah: String(ayah) });
   }
 
-  return id === undefined ? <NotFound /> : <WordsScreen id={id} show={show} />;
+  return 'problem' in address ? <NotFound /> : <WordsScreen id={address.ayah} show={show} />;
 }

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
-import { AccessibilityInfo, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { mayAnimate } from '@/lib/device/motion';
 import { gap } from '@/theme/metrics';
 import { COUNTER_HEIGHT } from './DhikrCard';
 
@@ -17,9 +18,7 @@ export function useCardScroll(openAt: number) {
     scroller.current?.scrollTo({ y: Math.max(0, top - HEADROOM), animated });
   }
 
-  function scrollTo(place: number) {
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => moveTo(place, !reduced));
-  }
+  const scrollTo = (place: number) => moveTo(place, mayAnimate());
 
   function open() {
     if (opened.current || heights.current.size <= openAt) return;
