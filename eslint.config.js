@@ -1,6 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+const hermes = require('./eslint.hermes');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
@@ -22,12 +23,6 @@ const DEVICE_ONLY = {
   message: 'Only lib/device touches device services.',
 };
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
-
-const MISSING_FROM_HERMES = [
-  { property: 'toSorted' },
-  { property: 'groupBy' },
-  { object: 'Intl', property: 'Segmenter' },
-];
 
 module.exports = defineConfig([
   { ignores: ['.cache', '.expo', 'android', 'ios', 'dist', 'coverage', 'test-results', 'expo-env.d.ts'] },
@@ -63,10 +58,6 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       ...forbidImports(ROUTER_ONLY, STORAGE_ONLY, DEVICE_ONLY),
-      'no-restricted-properties': [
-        'error',
-        ...MISSING_FROM_HERMES.map((api) => ({ ...api, message: 'Hermes lacks it.' })),
-      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
@@ -86,6 +77,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/**/*.{ts,tsx}'], ignores: [...TESTS, '**/*.web.*'], rules: hermes },
   { files: ['src/lib/device/**'], ignores: TESTS, rules: forbidImports(ROUTER_ONLY, STORAGE_ONLY) },
   { files: ['src/lib/storage/**'], ignores: TESTS, rules: forbidImports(ROUTER_ONLY, DEVICE_ONLY) },
 ]);

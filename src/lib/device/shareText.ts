@@ -1,11 +1,12 @@
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 import { showFailure } from '@/lib/notices/notices';
 import { common } from '@/strings/common';
 import { copyText } from './clipboard';
+import { hasShareSheet } from './shareSheet';
 
 /** Opens the share sheet. A browser that has none copies the text instead. */
 export async function shareText(message: string): Promise<void> {
-  if (Platform.OS === 'web' && !('share' in navigator)) return copyText(message);
+  if (!hasShareSheet()) return copyText(message);
   try {
     await Share.share({ message });
   } catch (error) {
