@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** A file that the browser really played. Times are on the page's clock, in milliseconds. */
-export interface Heard {
+interface Heard {
   /** As the lock screen would show it. */
   title: string | undefined;
   /** When its first sample was due, judged by its first progress. */

@@ -5,9 +5,9 @@ import { channelFile } from './channel';
 import { tone, TONE_BYTES_PER_SECOND } from './tone';
 
 /** A tone of this length, which may be cut off part of the way; a 404; or no answer at all. */
-export type Answer = { seconds: number; dropsAt?: number } | 'missing' | 'hung';
+type Answer = { seconds: number; dropsAt?: number } | 'missing' | 'hung';
 
-export interface StreamHost {
+interface StreamHost {
   /** Decides each request by the address that the app asked for. A channel gets a blank video instead of a tone. */
   answer: (address: string) => Answer;
   requested: string[];

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { colorsFor, type Colors } from './colors';
 
-export interface Appearance {
+interface Appearance {
   colors: Colors;
   textScale: number;
 }

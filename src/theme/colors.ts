@@ -1,7 +1,7 @@
-export type Scheme = 'light' | 'dark';
+type Scheme = 'light' | 'dark';
 
 export const BACKGROUND_IDS = ['parchment', 'plain', 'olive', 'sand', 'sky'] as const;
-export type BackgroundId = (typeof BACKGROUND_IDS)[number];
+type BackgroundId = (typeof BACKGROUND_IDS)[number];
 
 /** A screen fades from `wash` at its top into `page`. The reader uses `page` alone. */
 type Grounds = Record<'page' | 'wash' | 'recessed' | 'card' | 'outline', string>;

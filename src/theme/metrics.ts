@@ -11,7 +11,7 @@ export const size = {
   column: 680,
 } as const;
 
-export const duration = { sensor: 110, short: 160, medium: 240, long: 350 } as const;
+export const duration = { sensor: 110 } as const;
 
 export const floatingShadow = '0 6px 16px rgba(20, 15, 8, 0.18)';
 

@@ -16,7 +16,7 @@ export function seededRandom(seed: number): Random {
 }
 
 /** What makes two questions the same. Where the prompt only says "which of these", the options are the question. */
-export function identityOf({ form, prompt, passage, options }: Question): string {
+function identityOf({ form, prompt, passage, options }: Question): string {
   const compared = form === 'earliestEvent' ? [...options].sort().join(' ') : '';
   // An ayah's number is left out, since a repeated ayah is one question.
   return foldArabic(`${prompt} ${passage?.text.replace(/[٠-٩]/g, '') ?? ''} ${compared}`);

@@ -5,14 +5,14 @@ import lock from './downloads.lock.json';
 import { fetchBytes } from './fetchBytes';
 
 /** Files of one commit of a GitHub repository: the SHA-256 of each, by path. */
-export interface Pin {
+interface Pin {
   repository: string;
   commit: string;
   files: Record<string, string>;
 }
 
 /** Where a pinned file is looked for, in order. Each holds it under `<repository>/<commit>/<path>`. */
-export interface Places {
+interface Places {
   cache: string;
   mirror: string;
   baseUrl: string;
@@ -21,7 +21,7 @@ export interface Places {
 }
 
 /** Every file's bytes by its path in the lock, or why they cannot be had. */
-export type Download = { files: Map<string, Buffer>; missing?: never } | { files?: never; missing: string };
+type Download = { files: Map<string, Buffer>; missing?: never } | { files?: never; missing: string };
 
 const PARALLEL_DOWNLOADS = 6;
 const PROGRESS_EVERY = 25;

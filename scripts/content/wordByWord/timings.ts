@@ -1,7 +1,7 @@
 import { itemAt } from '@/lib/content/itemAt';
 import { JOINED, SPLIT } from '../sources/printedWords';
 
-export type Segment = [firstWord: number, endWord: number, startMs: number, endMs: number];
+type Segment = [firstWord: number, endWord: number, startMs: number, endMs: number];
 
 /** Where a recording's timings count a surah's opening letters as two words. */
 const OPENING_LETTERS = ['10:1', '12:1', '13:1', '15:1'];

@@ -7,7 +7,7 @@ import { HIGHEST_TARGET, type Chapter } from './chapters';
 const daySchema = z.record(z.string().regex(/^[1-9]\d{0,2}$/), z.array(z.int().min(0).max(HIGHEST_TARGET)).max(100));
 
 /** By chapter number, the count of each dhikr in order. Lists take a quarter of the room that ids would. */
-export type AdhkarDay = z.infer<typeof daySchema>;
+type AdhkarDay = z.infer<typeof daySchema>;
 
 export const adhkarLog = defineDailyLog<AdhkarDay>('adhkar', daySchema, {});
 

@@ -4,7 +4,7 @@ import type { Prayer } from '@/lib/prayer/prayers';
 import { upcomingPrayers } from '@/lib/prayer/upcoming';
 import { MINUTE_MS } from '@/lib/time/zone';
 
-export interface PlannedAlert {
+interface PlannedAlert {
   kind: AlertKind;
   at: number;
 }

@@ -17,7 +17,7 @@ const listeningSchema = z.object({
 
 export type Favourite = z.infer<typeof favouriteSchema>;
 export type FavouriteRef = Pick<Favourite, 'type' | 'refId'>;
-export type Listening = z.infer<typeof listeningSchema>;
+type Listening = z.infer<typeof listeningSchema>;
 
 /** Ids are not checked against the catalogue, so that a backup from another release still restores. */
 export const listening = defineEntry<Listening>('listening', listeningSchema, {

@@ -21,7 +21,7 @@ export type Refusal =
   | { reason: 'tooLarge' | 'unreadable' | 'truncated' | 'foreign' | 'newer' | 'wouldNotFit' }
   | { reason: 'invalid'; section?: SectionName };
 
-export interface ChosenFile {
+interface ChosenFile {
   bytes: number;
   readText(): Promise<string>;
 }

@@ -15,7 +15,7 @@ import { readingLog } from '@/lib/tracking/readingLog';
 import { tasbih } from '@/lib/tracking/tasbih';
 import { tasbihLog } from '@/lib/tracking/tasbihLog';
 
-export interface Section<T> {
+interface Section<T> {
   schema: z.ZodType<T>;
   load(): Promise<T>;
   itemsOf(value: T): StoredItem[];

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Resource } from './resource';
 
-export interface ResourceState<T> {
+interface ResourceState<T> {
   value: T | undefined;
   failed: boolean;
   retry: () => void;

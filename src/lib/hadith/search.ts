@@ -9,7 +9,7 @@ export interface SearchProgress {
   done: boolean;
 }
 
-export interface SearchJob {
+interface SearchJob {
   read: <T>(file: string) => Promise<T>;
   /** Called whenever there is more to show, and never once `signal` has aborted. Earlier hits keep their places. */
   report: (progress: SearchProgress) => void;

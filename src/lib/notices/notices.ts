@@ -5,7 +5,7 @@ export interface NoticeAction {
   run: () => void;
 }
 
-export interface Notice {
+interface Notice {
   text: string;
   failure: boolean;
   action?: NoticeAction;

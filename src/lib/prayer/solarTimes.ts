@@ -14,7 +14,7 @@ export interface Timetable {
   estimated: boolean;
 }
 
-export interface SolarRules {
+interface SolarRules {
   method: Method;
   madhab: Madhab;
   ramadan: boolean;

@@ -4,7 +4,7 @@ import { dateIn } from '@/lib/time/zone';
 import { prayerDay, type Calculation } from './prayerDay';
 import { PRAYERS, type Prayer } from './prayers';
 
-export interface PrayerMoment {
+interface PrayerMoment {
   prayer: Prayer;
   /** The day whose timetable it is on. A late Isha falls on the day after. */
   date: DateKey;

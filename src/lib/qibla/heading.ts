@@ -5,7 +5,7 @@ import type { Coordinates } from '@/lib/places/place';
 import { withinCircle } from './bearing';
 
 /** Degrees and microtesla. */
-export interface EarthField {
+interface EarthField {
   declination: number;
   dip: number;
   strength: number;

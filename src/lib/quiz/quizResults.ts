@@ -14,7 +14,7 @@ const quizResultSchema = z
   })
   .refine(({ score, total }) => score <= total);
 
-export type QuizResult = z.infer<typeof quizResultSchema>;
+type QuizResult = z.infer<typeof quizResultSchema>;
 
 /** Each day's finished quizzes, oldest first. */
 export const quizResults = defineDailyLog<QuizResult[]>('quiz', z.array(quizResultSchema), []);

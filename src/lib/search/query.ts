@@ -2,7 +2,7 @@ import { foldArabic } from '@/lib/arabic/fold';
 import { letterCount, phraseOf, type Phrase } from './phrase';
 import { readReferences, type Named } from './references';
 
-export const LONGEST_QUERY = 2000;
+const LONGEST_QUERY = 2000;
 const FEWEST_LETTERS = 2;
 
 export interface Query extends Named {

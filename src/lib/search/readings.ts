@@ -3,7 +3,7 @@ import { HAMZA } from './spelling';
 import { bitOf, bitsOf, childOf, descend, ROOT, type Trie } from './trie';
 
 /** A query with its spaces taken out, since words may be run together or split. */
-export interface Letters {
+interface Letters {
   bits: readonly number[];
   /** True at each offset where a typed word starts or ends. */
   breaks: readonly boolean[];

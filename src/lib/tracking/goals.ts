@@ -15,7 +15,7 @@ const target = (kind: GoalKind) => z.int().min(1).max(GOAL_LIMITS[kind]);
 const goalsSchema = z.object({ pages: target('pages'), prayers: target('prayers'), tasbih: target('tasbih') });
 
 /** Goals by the date from which they hold, so that a change never rewrites past days. */
-export type GoalHistory = Record<DateKey, Goals>;
+type GoalHistory = Record<DateKey, Goals>;
 
 export const goalHistory = defineEntry<GoalHistory>('goals', z.record(dateKeySchema, goalsSchema), {});
 
