@@ -56,7 +56,7 @@ test('seeking, next and previous', async ({ page, audio }) => {
   await openPlayer(page);
   await audio.expectPlaying();
   await button(page, 'إيقاف مؤقت').click();
-  await seekTo(page, 0.76);
+  await seekTo(page, 0.75);
   await expect(page.getByTestId('elapsed')).toHaveText('٠:٤٥');
   await button(page, 'تشغيل').click();
   await audio.expectPlaying(45);
