@@ -56,6 +56,12 @@ const INKS = {
   },
 } satisfies Record<Scheme, Record<string, string>>;
 
+// Tints are mixed from purer hues than the inks, which would turn grey on a warm card or a navy one.
+const DYES = {
+  light: { action: '#3554d1', current: '#d1921f', success: '#1c9450', danger: '#d6362a', share: 0.12 },
+  dark: { action: '#6f8cff', current: '#eb9d00', success: '#12b556', danger: '#f53d2e', share: 0.18 },
+};
+
 /** A solid colour that is `share` of `ink` over `ground`. Solid, since transparency blotches overlapping marks. */
 export function blend(ink: string, ground: string, share: number): string {
   const channel = (color: string, at: number) => parseInt(color.slice(at, at + 2), 16);
@@ -66,16 +72,16 @@ export function blend(ink: string, ground: string, share: number): string {
 function buildColors(scheme: Scheme, background: BackgroundId) {
   const grounds = GROUNDS[background][scheme];
   const inks = INKS[scheme];
-  const tint = (ink: string, lightShare: number) => blend(ink, grounds.card, scheme === 'light' ? lightShare : 0.16);
+  const dyes = DYES[scheme];
   return {
     ...grounds,
     ...inks,
     scheme,
-    actionTint: tint(inks.action, 0.11),
-    currentTint: tint(inks.current, 0.18),
-    successTint: tint(inks.success, 0.11),
-    dangerTint: tint(inks.danger, 0.1),
-    scrim: 'rgba(10, 12, 20, 0.4)',
+    actionTint: blend(dyes.action, grounds.card, dyes.share),
+    currentTint: blend(dyes.current, grounds.card, 0.2),
+    successTint: blend(dyes.success, grounds.card, dyes.share),
+    dangerTint: blend(dyes.danger, grounds.card, dyes.share),
+    scrim: scheme === 'light' ? 'rgba(10, 12, 20, 0.4)' : 'rgba(0, 0, 0, 0.6)',
   };
 }
 
