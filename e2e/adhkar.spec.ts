@@ -55,7 +55,7 @@ test('a search opens its dhikr, which is copied with its source', async ({ page,
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.goto('/adhkar');
   await page.getByRole('textbox').fill('zzz');
-  await expect(page.getByText('لا نتائج')).toBeVisible();
+  await expect(page.getByText('لا توجد نتائج')).toBeVisible();
   await page.getByRole('textbox').fill('باسمك اللهم اموت');
   await page.getByTestId('adhkar-hit').first().click();
 

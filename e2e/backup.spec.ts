@@ -60,7 +60,7 @@ test('acceptance 11: an exported file brings all back after a wipe, and a corrup
   await expect(page.getByTestId('goal-tasbih')).toContainText('٣ من ٣٠٠');
   await expect(page.getByRole('img', { name: '٥ يناير، تحقق هدف واحد', exact: true })).toBeVisible();
   await button(page, 'رجوع').click();
-  await page.getByRole('tab', { name: 'استماع' }).click();
+  await page.getByRole('tab', { name: 'الاستماع' }).click();
   await page.getByRole('radio', { name: 'المفضلة' }).click();
   await expect(button(page, 'الرحمن').first()).toBeVisible();
 });

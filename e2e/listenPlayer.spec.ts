@@ -40,7 +40,7 @@ test('a surah plays, pauses and resumes, with its titles given to the lock scree
 test('the mini player stays on every screen, under its content', async ({ page, audio }) => {
   await playSurah(page, 18);
   await button(page, 'رجوع').click();
-  for (const tab of ['القرآن', 'الأذكار', 'المزيد', 'استماع']) {
+  for (const tab of ['القرآن', 'الأذكار', 'المزيد', 'الاستماع']) {
     await page.getByRole('tab', { name: tab }).click();
     const bar = await miniPlayer(page).boundingBox();
     const content = await page.getByRole('main').last().boundingBox();

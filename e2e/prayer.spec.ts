@@ -44,7 +44,7 @@ test('a refused permission shows the notice', async ({ page }) => {
   await fakeNotifications(page, 'denied');
   await openIn(page, MAKKAH, '/prayer');
   await page.getByRole('switch', { name: 'تنبيه الفجر' }).click();
-  await expect(page.getByText(/الإشعارات ممنوعة/)).toBeVisible();
+  await expect(page.getByText(/لم يُسمح بالإشعارات/)).toBeVisible();
 });
 
 test('the strip opens on today and reaches 30 days either way', async ({ page }) => {

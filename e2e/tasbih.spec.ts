@@ -26,7 +26,7 @@ test('a reset can be undone, and the phrase and target can be changed', async ({
 
   await page.getByRole('button', { name: /^الذكر/ }).click();
   await page.getByRole('radio', { name: 'أستغفر الله' }).click();
-  await page.getByRole('button', { name: 'عدد الدورة' }).click();
+  await page.getByRole('button', { name: 'هدف الدورة' }).click();
   await page.getByRole('textbox').fill('٣');
   await page.getByRole('button', { name: 'حفظ' }).click();
   await tap(page, 4);

@@ -7,7 +7,7 @@ const CHAPTER: CountedNoun = { one: 'باب واحد', two: 'بابان', few: '
 
 export const adhkarText = {
   search: 'ابحث في الأذكار والأدعية',
-  noHits: { title: 'لا نتائج', hint: 'جرّب كلمة أخرى، مثل «السفر» أو «المطر».' },
+  noHits: { title: 'لا توجد نتائج', hint: 'جرّب كلمة أخرى، مثل «السفر» أو «المطر».' },
   byOccasion: 'الأدعية والأذكار بحسب المناسبة',
   credit: 'من كتاب «حصن المسلم» لسعيد بن علي بن وهف القحطاني.',
   adhkarCount: (count: number) => counted(count, DHIKR),

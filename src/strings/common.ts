@@ -2,7 +2,7 @@ import { arabicDigits } from '@/lib/arabic/digits';
 
 export const common = {
   appName: 'رفيق المسلم',
-  tabs: { home: 'الرئيسية', quran: 'القرآن', adhkar: 'الأذكار', listen: 'استماع', more: 'المزيد' },
+  tabs: { home: 'الرئيسية', quran: 'القرآن', adhkar: 'الأذكار', listen: 'الاستماع', more: 'المزيد' },
   back: 'رجوع',
   close: 'إغلاق',
   cancel: 'إلغاء',

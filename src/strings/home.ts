@@ -11,6 +11,7 @@ export const homeText = {
   nextPrayer: 'الصلاة القادمة',
   tomorrowAt: (clock: string) => `غدًا ${clock}`,
   remaining: 'الوقت المتبقي',
+  left: 'المتبقي',
   /** «٠١:٠٥:٠٩» */
   countdown: (seconds: number) =>
     arabicDigits([seconds / 3600, (seconds / 60) % 60, seconds % 60].map(twoDigits).join(':')),

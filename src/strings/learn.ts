@@ -3,10 +3,10 @@ import type { CountedNoun } from '@/lib/arabic/plural';
 const CHAPTER: CountedNoun = { one: 'فصل واحد', two: 'فصلان', few: 'فصول', many: 'فصلًا', other: 'فصل' };
 const TOPIC: CountedNoun = { one: 'موضوع واحد', two: 'موضوعان', few: 'موضوعات', many: 'موضوعًا', other: 'موضوع' };
 const NAME: CountedNoun = { one: 'اسم واحد', two: 'اسمان', few: 'أسماء', many: 'اسمًا', other: 'اسم' };
-const SUNNAH: CountedNoun = { one: 'سنة واحدة', two: 'سنتان', few: 'سنن', many: 'سُنّة', other: 'سُنّة' };
+const SUNNAH: CountedNoun = { one: 'سُنّة واحدة', two: 'سُنّتان', few: 'سنن', many: 'سُنّة', other: 'سُنّة' };
 
 export const learnStrings = {
-  title: 'تعلّم',
+  title: 'تعلّم دينك',
   read: 'اقرأ',
   practise: 'اختبر نفسك',
   sections: {

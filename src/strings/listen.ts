@@ -22,7 +22,7 @@ export const listen = {
   sections: { reciters: 'القرّاء', stations: 'الإذاعة والبث', favourites: 'المفضلة' },
   search: { reciters: 'ابحث عن قارئ أو رواية', stations: 'ابحث عن إذاعة أو قناة', surahs: 'ابحث عن سورة' },
   noMatch: { title: 'لا توجد نتائج', hint: 'جرّب جزءًا من الاسم.' },
-  offline: 'يحتاج الاستماع إلى اتصال بالإنترنت. القرآن والأذكار متاحة دون اتصال.',
+  offline: 'يحتاج الاستماع إلى اتصال بالإنترنت.',
   needsConnection: 'يحتاج إلى اتصال',
 
   recording,

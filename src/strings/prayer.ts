@@ -47,7 +47,7 @@ export const methodNames: Record<MethodId, string> = {
   france12: 'فرنسا (١٢ درجة)',
 };
 
-export const madhabNames: Record<Madhab, string> = { shafi: 'الجمهور', hanafi: 'الحنفي' };
+export const madhabNames: Record<Madhab, string> = { shafi: 'الجمهور', hanafi: 'الحنفية' };
 
 const HIJRI_MONTHS = [
   'محرم',
@@ -91,7 +91,8 @@ export const prayerText = {
   offsetsNote: 'قدّم أي وقت أو أخّره حتى ٣٠ دقيقة ليوافق مسجدك.',
   offsetOf: (name: TimeName) => `دقائق ${timeNames[name]}`,
   // The mark keeps the sign on the reading side of the digits.
-  signed: (minutes: number) => `\u061c${minutes > 0 ? '+' : minutes < 0 ? '−' : ''}${arabicDigits(Math.abs(minutes))}`,
+  signedMinutes: (minutes: number) =>
+    `\u061c${minutes > 0 ? '+' : minutes < 0 ? '−' : ''}${arabicDigits(Math.abs(minutes))} د`,
   noOffsets: 'بلا تعديل',
   resetOffsets: 'إلغاء التعديلات',
 };

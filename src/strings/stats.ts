@@ -27,7 +27,7 @@ export const statsText = {
   goalOf: (name: string) => `هدف ${name}`,
   goalNote: 'يسري الهدف الجديد من اليوم، وتبقى الأيام الماضية على أهدافها.',
 
-  period: 'مدة الرسوم',
+  period: 'فترة الرسم البياني',
   periods: { day: 'يومي', week: 'أسبوعي' } satisfies Record<Period, string>,
   chartNote: 'الخط الأفقي هو الهدف، والعمود الأخضر بلغه. يبدأ الأسبوع يوم السبت.',
   barLabel: (period: Period, start: DateKey) =>
@@ -39,8 +39,8 @@ export const statsText = {
 
   consistency: 'المواظبة',
   streak: (days: number) =>
-    days === 0 ? 'حقّق هدفًا اليوم لتبدأ سلسلتك' : `سلسلتك الحالية: ${counted(days, nouns.day)}`,
-  countingStreak: 'سلسلتك الحالية: …',
+    days === 0 ? 'حقّق هدفًا اليوم لتبدأ المواظبة' : `مواظبتك المتواصلة: ${counted(days, nouns.day)}`,
+  countingStreak: 'مواظبتك المتواصلة: …',
   calendarNote: 'يُحتسب اليوم إذا تحقق فيه أي هدف، وكل نقطة هدف تحقق.',
   goalsMet: ['لم يتحقق هدف', 'تحقق هدف واحد', 'تحقق هدفان', 'تحققت الأهداف الثلاثة'],
   monthName(date: DateKey) {

@@ -1,4 +1,4 @@
-import { arabicDigits } from '@/lib/arabic/digits';
+import { arabicDigits, groupedDigits } from '@/lib/arabic/digits';
 import type { Phrase } from '@/lib/tracking/tasbih';
 
 export const tasbihText = {
@@ -15,12 +15,13 @@ export const tasbihText = {
   } satisfies Record<Phrase, string>,
   phrase: 'الذكر',
   choosePhrase: 'اختر الذكر',
-  target: 'عدد الدورة',
+  target: 'هدف الدورة',
   today: 'اليوم',
   total: 'الإجمالي',
-  ofTarget: (target: number) => `من ${arabicDigits(target)}`,
+  ofTarget: (target: number) => `من ${groupedDigits(target)}`,
   rounds: (count: number) => `الدورات المكتملة: ${arabicDigits(count)}`,
   tapToCount: 'اضغط هنا للعدّ',
-  reset: 'تصفير عدّ اليوم',
+  reset: 'تصفير',
+  resetToday: 'تصفير عدّ اليوم',
   undoReset: 'تراجع عن التصفير',
 };

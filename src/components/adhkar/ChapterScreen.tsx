@@ -1,9 +1,11 @@
 import { Await } from '@/components/ui/Await';
+import { AwaitScreen } from '@/components/ui/AwaitScreen';
 import { NotFound } from '@/components/ui/NotFound';
 import { Screen } from '@/components/ui/Screen';
 import { chaptersOf, isQuran, type Chapter } from '@/lib/adhkar/chapters';
 import { occasions } from '@/lib/adhkar/occasions';
 import { measuredMushaf } from '@/lib/quran/typeset/loadMushaf';
+import { common } from '@/strings/common';
 import { ChapterCounters } from './ChapterCounters';
 
 /** Waits for the Quran where it is quoted, so that no card changes height once shown. */
@@ -17,7 +19,7 @@ function ChapterBody({ chapter, openAt }: { chapter: Chapter; openAt?: number })
 export function ChapterScreen({ number, dhikr }: { number: string; dhikr?: string }) {
   const openAt = dhikr === undefined ? undefined : Number(dhikr) - 1;
   return (
-    <Await resource={occasions}>
+    <AwaitScreen title={common.tabs.adhkar} parent="/adhkar" resource={occasions}>
       {(all) => {
         const chapter = chaptersOf(all).find((each) => String(each.number) === number);
         if (!chapter?.adhkar[openAt ?? 0]) return <NotFound />;
@@ -27,6 +29,6 @@ export function ChapterScreen({ number, dhikr }: { number: string; dhikr?: strin
           </Screen>
         );
       }}
-    </Await>
+    </AwaitScreen>
   );
 }

@@ -10,7 +10,7 @@ import { adhkarText } from '@/strings/adhkar';
 import { tasbihText } from '@/strings/tasbih';
 import { ChapterRow } from './ChapterRow';
 
-const DAILY_ICONS: IconName[] = ['sunny-outline', 'partly-sunny-outline', 'time-outline', 'moon-outline'];
+const DAILY_ICONS: IconName[] = ['sunrise', 'sunset', 'time-outline', 'moon-outline'];
 
 export function OccasionIndex({ all }: { all: readonly Occasion[] }) {
   const date = useToday();
@@ -23,7 +23,7 @@ export function OccasionIndex({ all }: { all: readonly Occasion[] }) {
         ))}
       </Card>
       <Card>
-        <Row icon="finger-print-outline" title={tasbihText.title} onPress={() => router.push('/tasbih')} />
+        <Row icon="beads" title={tasbihText.title} onPress={() => router.push('/tasbih')} />
       </Card>
       <Card title={adhkarText.byOccasion} note={adhkarText.credit}>
         {all.slice(1).map(({ title, chapters }, at) => (

@@ -1,15 +1,16 @@
-import { Await } from '@/components/ui/Await';
+import { AwaitScreen } from '@/components/ui/AwaitScreen';
 import { Card } from '@/components/ui/Card';
 import { NotFound } from '@/components/ui/NotFound';
 import { Screen } from '@/components/ui/Screen';
 import { occasions } from '@/lib/adhkar/occasions';
 import { useToday } from '@/lib/time/useToday';
+import { common } from '@/strings/common';
 import { ChapterRow } from './ChapterRow';
 
 export function OccasionScreen({ place }: { place: number }) {
   const date = useToday();
   return (
-    <Await resource={occasions}>
+    <AwaitScreen title={common.tabs.adhkar} parent="/adhkar" resource={occasions}>
       {({ [place]: occasion }) =>
         occasion ? (
           <Screen title={occasion.title} parent="/adhkar">
@@ -23,6 +24,6 @@ export function OccasionScreen({ place }: { place: number }) {
           <NotFound />
         )
       }
-    </Await>
+    </AwaitScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { AwaitScreen } from '@/components/learn/AwaitScreen';
+import { AwaitScreen } from '@/components/ui/AwaitScreen';
 import { Message } from '@/components/ui/Message';
 import { NotFound } from '@/components/ui/NotFound';
 import { Screen } from '@/components/ui/Screen';

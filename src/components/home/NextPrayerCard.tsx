@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { nextPrayer } from '@/lib/prayer/upcoming';
@@ -24,9 +25,14 @@ export function NextPrayerCard({ setup: { calculation, now, today } }: { setup: 
         style={styles.card}
         pressedStyle={{ backgroundColor: colors.actionTint }}
       >
-        <Text variant="caption" tone="textSecondary">
-          {common.facts(homeText.nextPrayer, date > today ? homeText.tomorrowAt(clock) : clock)}
-        </Text>
+        <View style={styles.line}>
+          <Text variant="caption" tone="textSecondary" style={layout.fill}>
+            {common.facts(homeText.nextPrayer, date > today ? homeText.tomorrowAt(clock) : clock)}
+          </Text>
+          <Text aria-hidden variant="caption" tone="textSecondary">
+            {homeText.left}
+          </Text>
+        </View>
         <View style={styles.line}>
           <Text variant="title" tone="currentText" maxFontSizeMultiplier={1.2}>
             {timeNames[prayer]}
@@ -40,5 +46,11 @@ export function NextPrayerCard({ setup: { calculation, now, today } }: { setup: 
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: gap[16], paddingVertical: gap[12] },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: gap[8] },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: gap[8],
+  },
 });

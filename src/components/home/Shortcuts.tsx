@@ -10,10 +10,10 @@ import { gap } from '@/theme/metrics';
 const SHORTCUTS = [
   { name: 'prayer', icon: 'time-outline' },
   { name: 'qibla', icon: 'compass-outline' },
-  { name: 'tasbih', icon: 'radio-button-on-outline' },
+  { name: 'tasbih', icon: 'beads' },
   { name: 'adhkar', icon: 'sunny-outline' },
-  { name: 'stats', icon: 'stats-chart-outline' },
-  { name: 'learn', icon: 'school-outline' },
+  { name: 'stats', icon: 'bar-chart-outline' },
+  { name: 'learn', icon: 'library-outline' },
 ] as const;
 
 export function Shortcuts() {
@@ -22,7 +22,9 @@ export function Shortcuts() {
       <View style={styles.grid}>
         {SHORTCUTS.map(({ name, icon }) => (
           <Touchable key={name} onPress={() => router.navigate(`/${name}`)} style={styles.shortcut}>
-            <Icon name={icon} size={26} tone="action" />
+            <View style={styles.icon}>
+              <Icon name={icon} size={26} tone="action" />
+            </View>
             <Text variant="caption" align="center">
               {homeText.shortcuts[name]}
             </Text>
@@ -35,5 +37,6 @@ export function Shortcuts() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: gap[4] },
+  icon: { height: 28, justifyContent: 'center' },
   shortcut: { width: '33.33%', alignItems: 'center', gap: gap[4], paddingVertical: gap[12] },
 });

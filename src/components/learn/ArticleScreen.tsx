@@ -24,7 +24,7 @@ export function ArticleScreen({ groupTitle, article, position, parent, previous,
         <Text variant="caption" tone="textSecondary">
           {position}
         </Text>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
           {article.title}
         </Text>
         {article.subtitle ? <Text tone="textSecondary">{article.subtitle}</Text> : null}

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
+import { RowNumber } from '@/components/ui/RowNumber';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { arabicDigits } from '@/lib/arabic/digits';
 import type { Article } from '@/lib/learn/articles';
 import { gap } from '@/theme/metrics';
 import { Blocks } from './Blocks';
@@ -48,11 +48,7 @@ export function ContentsScreen({ heading, parent, entries, listFirst = false }: 
           <Row
             title={title}
             subtitle={subtitle}
-            leading={
-              <Text variant="secondary" tone="textSecondary" align="center" style={styles.number}>
-                {arabicDigits(index + 1)}
-              </Text>
-            }
+            leading={<RowNumber number={index + 1} />}
             onPress={() => router.push(link)}
           />
         )}
@@ -63,5 +59,4 @@ export function ContentsScreen({ heading, parent, entries, listFirst = false }: 
 
 const styles = StyleSheet.create({
   introduction: { paddingTop: gap[8], paddingBottom: gap[12] },
-  number: { minWidth: gap[24] },
 });

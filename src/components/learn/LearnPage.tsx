@@ -1,3 +1,4 @@
+import { AwaitScreen } from '@/components/ui/AwaitScreen';
 import { NotFound } from '@/components/ui/NotFound';
 import { counted } from '@/lib/arabic/plural';
 import { choiceNamed, itemNumbered } from '@/lib/content/parameters';
@@ -7,7 +8,6 @@ import { articleLink, groupLink, neighbourLinks, sectionLink } from '@/lib/learn
 import { common } from '@/strings/common';
 import { learnStrings } from '@/strings/learn';
 import { ArticleScreen } from './ArticleScreen';
-import { AwaitScreen } from './AwaitScreen';
 import { ContentsScreen } from './ContentsScreen';
 
 interface PageProps {

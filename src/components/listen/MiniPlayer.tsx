@@ -36,7 +36,7 @@ function Panel({ track }: { track: Track }) {
           onPress={() => router.navigate('/player')}
           style={styles.titles}
         >
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
             {title}
           </Text>
           <Text
@@ -44,6 +44,7 @@ function Panel({ track }: { track: Track }) {
             tone={failed ? 'danger' : 'textSecondary'}
             role={failed ? 'alert' : undefined}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
           >
             {detail}
           </Text>

@@ -11,17 +11,19 @@ interface PlayableRowProps extends RowProps {
 }
 
 /** Starts its track, or pauses and resumes it if the player already has it. */
-export function PlayableRow({ track, offline, subtitle, ...row }: PlayableRowProps) {
+export function PlayableRow({ track, offline, subtitle, leading, ...row }: PlayableRowProps) {
   const status = usePlayer((state) => (state.track && sameListing(state.track, track) ? state.status : undefined));
   const running = status !== undefined && isRunning(status);
   const toggle = running ? player.pause : player.resume;
+  const mark = (
+    <Icon name={running ? 'pause-circle' : 'play-circle-outline'} size={26} tone={status ? 'current' : 'action'} />
+  );
   return (
     <Row
       {...row}
       subtitle={offline ? listen.needsConnection : subtitle}
-      leading={
-        <Icon name={running ? 'pause-circle' : 'play-circle-outline'} size={26} tone={status ? 'current' : 'action'} />
-      }
+      leading={leading ?? mark}
+      trailing={leading ? mark : null}
       accessibilityHint={running ? listen.player.pause : listen.player.play}
       disabled={offline}
       onPress={() => (status ? toggle() : player.play(track))}

@@ -13,6 +13,7 @@ import { ayahLink } from '@/lib/quran/links';
 import { common } from '@/strings/common';
 import { listen } from '@/strings/listen';
 import { gap } from '@/theme/metrics';
+import { Emblem } from './Emblem';
 import { RepeatChoice } from './RepeatChoice';
 import { SeekBar } from './SeekBar';
 import { Transport } from './Transport';
@@ -27,7 +28,8 @@ function NowPlaying({ track }: { track: Track }) {
   return (
     <>
       <View style={styles.titles}>
-        <Text testID="now-playing" variant="title" align="center">
+        <Emblem icon={recorded ? 'book-outline' : 'radio-outline'} />
+        <Text testID="now-playing" variant="title" align="center" maxFontSizeMultiplier={1.15}>
           {title}
         </Text>
         <Text variant="reading" align="center">
@@ -42,7 +44,7 @@ function NowPlaying({ track }: { track: Track }) {
       )}
       {recorded && <SeekBar />}
       <Transport main={transportAction(status)} steps={recorded ? steps : undefined} />
-      {recorded && <RepeatChoice track={track} />}
+      {recorded ? <RepeatChoice track={track} /> : <View style={styles.underRadio} />}
     </>
   );
 }
@@ -79,4 +81,7 @@ export function PlayerScreen() {
   );
 }
 
-const styles = StyleSheet.create({ titles: { flexGrow: 1, justifyContent: 'center', gap: gap[4] } });
+const styles = StyleSheet.create({
+  titles: { flexGrow: 1, justifyContent: 'center', gap: gap[4] },
+  underRadio: { flexGrow: 0.5 },
+});

@@ -28,7 +28,7 @@ export function ReciterScreen({ reciter, reciters }: { reciter: Reciter; reciter
     >
       <View style={styles.top}>
         <View style={styles.about}>
-          <Text variant="caption" tone="textSecondary" style={layout.fill}>
+          <Text variant="caption" tone="textSecondary" style={styles.recording}>
             {listen.recording(reciter)}
           </Text>
           {preferred ? (
@@ -37,7 +37,7 @@ export function ReciterScreen({ reciter, reciters }: { reciter: Reciter; reciter
               <Text variant="secondary">{listen.preferred}</Text>
             </View>
           ) : (
-            <Button label={listen.prefer} onPress={() => preferReciter(reciter.id)} style={styles.prefer} />
+            <Button label={listen.prefer} onPress={() => preferReciter(reciter.id)} />
           )}
         </View>
         {offline && <OfflineNote />}
@@ -54,6 +54,6 @@ export function ReciterScreen({ reciter, reciters }: { reciter: Reciter; reciter
 
 const styles = StyleSheet.create({
   top: { ...layout.margins, gap: gap[8] },
-  about: { ...layout.row, minHeight: size.target },
-  prefer: { maxWidth: '65%' },
+  about: { ...layout.row, flexWrap: 'wrap', rowGap: gap[4], minHeight: size.target },
+  recording: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { arabicDigits } from '@/lib/arabic/digits';
+import { RowNumber } from '@/components/ui/RowNumber';
 import { counted } from '@/lib/arabic/plural';
 import type { Reciter } from '@/lib/audio/catalogueSchema';
 import { surahTrack } from '@/lib/audio/track';
@@ -18,7 +18,7 @@ export function SurahRow({ surah, reciter, offline }: { surah: Surah; reciter: R
       title={name}
       // Other readings count their ayat differently.
       subtitle={reciter.riwaya === 'hafs' ? counted(surah.ayahCount, nouns.ayah) : undefined}
-      value={arabicDigits(surah.number)}
+      leading={<RowNumber number={surah.number} />}
       accessory={<FavouriteStar type="surah" refId={String(surah.number)} name={name} />}
     />
   );

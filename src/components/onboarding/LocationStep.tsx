@@ -26,7 +26,7 @@ export function LocationStep({ onLocated, onNeedsCity, onPutOff }: LocationStepP
   return (
     <Step number={1} title={common.appName} onPutOff={onPutOff} footer={buttons}>
       <View style={styles.explanation}>
-        <Icon name="location-outline" size={64} tone="action" />
+        <Icon name="location-outline" size={56} tone="action" />
         <Text role="heading" variant="heading" align="center">
           {onboardingText.location.title}
         </Text>
@@ -39,5 +39,5 @@ export function LocationStep({ onLocated, onNeedsCity, onPutOff }: LocationStepP
 }
 
 const styles = StyleSheet.create({
-  explanation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: gap[12], padding: gap[16] },
+  explanation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: gap[12] },
 });

@@ -7,10 +7,15 @@ import { Text } from '@/components/ui/Text';
 import { onboardingText } from '@/strings/onboarding';
 import { Step } from './Step';
 
-export function MethodStep({ onDone }: { onDone: () => void }) {
+export function MethodStep({ onBack, onDone }: { onBack: () => void; onDone: () => void }) {
   const { title, body } = onboardingText.method;
   return (
-    <Step number={3} title={title} footer={<Button kind="filled" label={onboardingText.start} onPress={onDone} />}>
+    <Step
+      number={3}
+      title={title}
+      onBack={onBack}
+      footer={<Button kind="filled" label={onboardingText.start} onPress={onDone} />}
+    >
       <Text variant="reading" tone="textSecondary">
         {body}
       </Text>

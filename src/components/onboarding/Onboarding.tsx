@@ -1,14 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { CitySearch } from '@/components/prayer/CitySearch';
 import { LocateFailure } from '@/components/prayer/deviceLocation';
-import { Button } from '@/components/ui/Button';
-import { layout } from '@/components/ui/layout';
 import { useDismissKey } from '@/components/ui/useDismissKey';
 import type { PositionFailure } from '@/lib/device/positionSource';
 import { changePrayerSettings } from '@/lib/prayer/prayerSettings';
-import { common } from '@/strings/common';
 import { onboardingText } from '@/strings/onboarding';
 import { LocationStep } from './LocationStep';
 import { MethodStep } from './MethodStep';
@@ -29,13 +25,11 @@ export function Onboarding() {
   useDismissKey(toLocation, useIsFocused() && stage.step !== 'location');
 
   if (stage.step === 'location') return <LocationStep onLocated={toMethod} onNeedsCity={toCity} onPutOff={finish} />;
-  if (stage.step === 'method') return <MethodStep onDone={finish} />;
+  if (stage.step === 'method') return <MethodStep onBack={toLocation} onDone={finish} />;
 
-  const back = <Button kind="plain" label={common.back} onPress={toLocation} />;
   return (
-    <Step number={2} title={onboardingText.city.title} scrolls={false} onPutOff={finish} footer={back}>
-      <View style={layout.margins}>{stage.failure && <LocateFailure failure={stage.failure} />}</View>
-      <CitySearch onChosen={toMethod} />
+    <Step number={2} title={onboardingText.city.title} scrolls={false} onPutOff={finish} onBack={toLocation}>
+      <CitySearch onChosen={toMethod}>{stage.failure && <LocateFailure failure={stage.failure} />}</CitySearch>
     </Step>
   );
 }

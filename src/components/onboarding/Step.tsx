@@ -9,7 +9,10 @@ import { gap } from '@/theme/metrics';
 
 const STEP_COUNT = 3;
 
-interface StepProps extends Pick<ComponentProps<typeof Screen>, 'title' | 'scrolls' | 'footer' | 'children'> {
+interface StepProps extends Pick<
+  ComponentProps<typeof Screen>,
+  'title' | 'onBack' | 'scrolls' | 'footer' | 'children'
+> {
   number: number;
   onPutOff?: () => void;
 }

@@ -19,7 +19,7 @@ export function AlertNotice({ always = false }: { always?: boolean }) {
     <>
       {permission === 'denied' && <Banner failure text={DENIED} action={deviceSettingsLink} />}
       {permission === 'unasked' && wanted && <Banner text={alertText.unasked} action={ALLOW} />}
-      {alertScheduler.needsOpenApp && <Banner text={alertText.whileOpen} />}
+      {permission === 'granted' && alertScheduler.needsOpenApp && <Banner text={alertText.whileOpen} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Await } from '@/components/ui/Await';
 import { layout } from '@/components/ui/layout';
@@ -57,13 +57,20 @@ function CityResults({ list, index, typed, onChosen }: CityResultsProps) {
   );
 }
 
+interface CitySearchProps {
+  onChosen: () => void;
+  /** Shown under the field until something is typed, when the matches need the room above the keyboard. */
+  children?: ReactNode;
+}
+
 /** Searches the bundled cities, and makes the one that is tapped the location. It fills its parent. */
-export function CitySearch({ onChosen }: { onChosen: () => void }) {
+export function CitySearch({ onChosen, children }: CitySearchProps) {
   const [typed, setTyped] = useState('');
   return (
     <View style={layout.fill}>
       <View style={styles.field}>
         <SearchField label={placeText.search} value={typed} onChangeText={setTyped} />
+        {typed === '' && children}
       </View>
       <Await resource={searchableCities}>
         {(cities) => <CityResults {...cities} typed={typed} onChosen={onChosen} />}
@@ -72,4 +79,4 @@ export function CitySearch({ onChosen }: { onChosen: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ field: { ...layout.margins, paddingVertical: gap[8] } });
+const styles = StyleSheet.create({ field: { ...layout.margins, gap: gap[8], paddingVertical: gap[8] } });

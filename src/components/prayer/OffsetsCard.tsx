@@ -24,7 +24,7 @@ export function OffsetsCard({ setup: { calculation, today }, title }: { setup: P
               value={calculation.offsets[name]}
               min={-MAX_OFFSET}
               max={MAX_OFFSET}
-              format={prayerText.signed}
+              format={prayerText.signedMinutes}
               onChange={(minutes) => setOffset(name, minutes)}
             />
           }

@@ -93,7 +93,7 @@ test('a refusal shows the notice that opens device settings, and allowing it the
 
   phone.permission = 'granted';
   await settle(() => setForeground(true));
-  expect(screen.queryByText(/الإشعارات ممنوعة/)).toBeNull();
+  expect(screen.queryByText(/لم يُسمح بالإشعارات/)).toBeNull();
   expect(scheduledFor('maghrib')[0]).toEqual(MAGHRIB);
 });
 

@@ -14,10 +14,10 @@ import { corner, gap, size } from '@/theme/metrics';
 
 export const TIME_ICONS: Record<TimeName, IconName> = {
   fajr: 'cloudy-night-outline',
-  sunrise: 'arrow-up-circle-outline',
+  sunrise: 'sunrise',
   dhuhr: 'sunny-outline',
   asr: 'partly-sunny-outline',
-  maghrib: 'arrow-down-circle-outline',
+  maghrib: 'sunset',
   isha: 'moon-outline',
 };
 

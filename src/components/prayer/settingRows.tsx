@@ -33,7 +33,7 @@ export function MethodRow({ method }: Pick<Calculation, 'method'>) {
 }
 
 export function OffsetsRow({ offsets }: Pick<Calculation, 'offsets'>) {
-  const shifts = shiftedTimes(offsets).map((name) => `${timeNames[name]} ${prayerText.signed(offsets[name])}`);
+  const shifts = shiftedTimes(offsets).map((name) => `${timeNames[name]} ${prayerText.signedMinutes(offsets[name])}`);
   return (
     <Row
       icon="options-outline"

@@ -48,7 +48,7 @@ export function Dial({ compass, bearing, diameter }: DialProps) {
               { transform: [{ rotate: `${at * 90}deg` }, { translateY: CARDINAL_INSET - diameter / 2 }] },
             ]}
           >
-            <Text variant="label" tone={at === 0 ? 'action' : 'textSecondary'} allowFontScaling={false}>
+            <Text variant="label" tone={at === 0 ? 'action' : 'textSecondary'} maxFontSizeMultiplier={1}>
               {name}
             </Text>
           </View>

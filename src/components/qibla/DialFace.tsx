@@ -3,7 +3,8 @@ import { RADIANS_PER_DEGREE } from '@/lib/places/distance';
 import { useTheme } from '@/theme/appearance';
 
 const TICK_ANGLES = Array.from({ length: 24 }, (_, at) => at * 15);
-const KAABA_SIDE = 26;
+// Black with a gold band in any theme, or it would not be recognised.
+const KAABA = { side: 20, cloth: '#1a1712', band: '#e0b45c', ground: '#fffdf8', halo: 19 };
 
 interface DialFaceProps {
   diameter: number;
@@ -19,7 +20,8 @@ export function DialFace({ diameter, bearing, aligned }: DialFaceProps) {
   const below = (depth: number) => ({ x: radius, y: depth });
   const turned = (degrees: number) => ({ origin: centre, transform: [{ rotate: degrees * RADIANS_PER_DEGREE }] });
   const accent = aligned ? colors.success : colors.current;
-  const kaaba = { x: radius - KAABA_SIDE / 2, y: radius * 0.36, width: KAABA_SIDE };
+  const tip = below(Math.max(radius * 0.44, 66));
+  const kaaba = { x: radius - KAABA.side / 2, y: tip.y - KAABA.side / 2, width: KAABA.side };
 
   return (
     <WithSkia>
@@ -33,9 +35,11 @@ export function DialFace({ diameter, bearing, aligned }: DialFaceProps) {
             </Group>
           ))}
           <Group {...turned(bearing)}>
-            <Line p1={centre} p2={below(kaaba.y + KAABA_SIDE)} strokeWidth={3} color={accent} />
-            <RoundedRect {...kaaba} height={KAABA_SIDE} r={3} color={accent} />
-            <Rect {...kaaba} y={kaaba.y + 6} height={3} color={colors.card} />
+            <Line p1={centre} p2={tip} strokeWidth={3} color={accent} />
+            <Circle c={tip} r={KAABA.halo} color={KAABA.ground} />
+            <Circle c={tip} r={KAABA.halo} style="stroke" strokeWidth={3} color={accent} />
+            <RoundedRect {...kaaba} height={KAABA.side} r={2} color={KAABA.cloth} />
+            <Rect {...kaaba} y={kaaba.y + 5} height={3} color={KAABA.band} />
           </Group>
           <Circle c={centre} r={6} color={accent} />
         </Canvas>

@@ -33,7 +33,7 @@ export function QiblaFinder({ place }: { place: Place }) {
     status === 'missing' || status === 'uncalibrated' ? status : 'hold',
   );
   const { width, height } = useWindowDimensions();
-  const diameter = Math.floor(Math.min(WIDEST_DIAL, width - 2 * gap[24], height * 0.42));
+  const diameter = Math.floor(Math.min(WIDEST_DIAL, width - 2 * gap[24], height * 0.4));
   const bearing = qiblaBearing(place);
 
   return (
@@ -42,7 +42,7 @@ export function QiblaFinder({ place }: { place: Place }) {
         {sensing && <Dial compass={compass} bearing={bearing} diameter={diameter} />}
         <StatusPill compass={compass} />
         <View>
-          <Text variant="display" align="center" maxFontSizeMultiplier={1.1}>
+          <Text variant="display" align="center" maxFontSizeMultiplier={1}>
             {degreesText(bearing, 1)}
           </Text>
           <Text variant="secondary" tone="textSecondary" align="center">
@@ -58,5 +58,5 @@ export function QiblaFinder({ place }: { place: Place }) {
 }
 
 const styles = StyleSheet.create({
-  finder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: gap[16] },
+  finder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: gap[12] },
 });

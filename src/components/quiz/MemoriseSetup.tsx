@@ -7,6 +7,7 @@ import { layout } from '@/components/ui/layout';
 import { List } from '@/components/ui/List';
 import { Message } from '@/components/ui/Message';
 import { Row } from '@/components/ui/Row';
+import { RowNumber } from '@/components/ui/RowNumber';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { SearchField } from '@/components/ui/TextField';
@@ -45,6 +46,7 @@ export function MemoriseSetup() {
         renderItem={({ item: { name, number, ayahCount } }) => (
           <Row
             title={memoriseStrings.surah(name)}
+            leading={<RowNumber number={number} />}
             value={counted(ayahCount, nouns.ayah)}
             onPress={() => router.push(`/memorise/${number}`)}
           />

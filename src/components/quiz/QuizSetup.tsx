@@ -21,7 +21,15 @@ export function QuizSetup() {
       parent="/learn"
       footer={<Button kind="filled" label={quizStrings.start} onPress={start} />}
     >
-      <Card title={quizStrings.subject} role="radiogroup" aria-label={quizStrings.subject}>
+      <Card padded title={quizStrings.level}>
+        <Segments label={quizStrings.level} options={LEVEL_OPTIONS} value={level} onChange={setLevel} />
+      </Card>
+      <Card
+        title={quizStrings.subject}
+        note={quizStrings.savedWhenFinished}
+        role="radiogroup"
+        aria-label={quizStrings.subject}
+      >
         {SUBJECTS.map((choice) => (
           <ChoiceRow
             key={choice}
@@ -30,9 +38,6 @@ export function QuizSetup() {
             onPress={() => setSubject(choice)}
           />
         ))}
-      </Card>
-      <Card padded title={quizStrings.level} note={quizStrings.savedWhenFinished}>
-        <Segments label={quizStrings.level} options={LEVEL_OPTIONS} value={level} onChange={setLevel} />
       </Card>
       <RecentResults />
     </Screen>

@@ -31,7 +31,7 @@ export function ResultScreen({ title, parent, questions, answers, onAgain }: Res
         <Text tone="textSecondary" align="center">
           {quizStrings.score}
         </Text>
-        <Text testID="score" variant="display" align="center">
+        <Text testID="score" variant="display" align="center" maxFontSizeMultiplier={1}>
           {common.outOf(score, questions.length)}
         </Text>
       </View>

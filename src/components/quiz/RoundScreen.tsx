@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AwaitScreen } from '@/components/learn/AwaitScreen';
+import { AwaitScreen } from '@/components/ui/AwaitScreen';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';

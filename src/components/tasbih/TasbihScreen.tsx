@@ -1,32 +1,20 @@
 import { router, useIsFocused } from 'expo-router';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
-import { Row } from '@/components/ui/Row';
+import { Divider } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { arabicDigits } from '@/lib/arabic/digits';
+import { groupedDigits } from '@/lib/arabic/digits';
 import { useScreenAwake } from '@/lib/device/useScreenAwake';
 import { useLoggedDay, useStored } from '@/lib/storage/useStored';
 import { useToday } from '@/lib/time/useToday';
 import { tasbih } from '@/lib/tracking/tasbih';
 import { tasbihCount, tasbihLog } from '@/lib/tracking/tasbihLog';
 import { tasbihText } from '@/strings/tasbih';
+import { gap } from '@/theme/metrics';
+import { Figure, Picker } from './cells';
 import { ResetButton } from './ResetButton';
 import { TapArea } from './TapArea';
-
-function Figure({ label, value, testID }: { label: string; value: number; testID: string }) {
-  return (
-    <View style={layout.fill}>
-      <Text variant="caption" tone="textSecondary" align="center">
-        {label}
-      </Text>
-      <Text testID={testID} variant="heading" align="center">
-        {arabicDigits(value)}
-      </Text>
-    </View>
-  );
-}
 
 export function TasbihScreen() {
   const { phrase, target, totalCount } = useStored(tasbih);
@@ -35,29 +23,42 @@ export function TasbihScreen() {
   const count = tasbihCount(day);
   useScreenAwake(useIsFocused());
 
-  // Outside the scrolling part, where a slip of the thumb would turn a tap into a scroll.
-  const tapArea = <TapArea phrase={phrase} count={day.counts[phrase] ?? 0} target={target} />;
   return (
-    <Screen title={tasbihText.title} parent="/adhkar" footer={tapArea}>
-      <Card padded>
-        <View style={layout.row}>
-          <Figure testID="tasbih-today" label={tasbihText.today} value={count} />
-          <Figure testID="tasbih-total" label={tasbihText.total} value={totalCount} />
-        </View>
-        <ResetButton key={date} date={date} count={count} />
-      </Card>
-      <Card>
-        <Row
-          title={tasbihText.phrase}
-          value={tasbihText.phrases[phrase]}
-          onPress={() => router.push('/sheet/tasbih-phrase')}
-        />
-        <Row
-          title={tasbihText.target}
-          value={arabicDigits(target)}
-          onPress={() => router.push('/sheet/tasbih-target')}
-        />
-      </Card>
+    <Screen
+      title={tasbihText.title}
+      parent="/adhkar"
+      scrolls={false}
+      actions={<ResetButton key={date} date={date} count={count} />}
+    >
+      <ScrollView style={styles.details} contentContainerStyle={styles.margins}>
+        <Card>
+          <View style={styles.cells}>
+            <Figure testID="tasbih-today" label={tasbihText.today} value={groupedDigits(count)} />
+            <Figure testID="tasbih-total" label={tasbihText.total} value={groupedDigits(totalCount)} />
+          </View>
+          <Divider />
+          <View style={styles.cells}>
+            <Picker
+              label={tasbihText.phrase}
+              value={tasbihText.phrases[phrase]}
+              onPress={() => router.push('/sheet/tasbih-phrase')}
+            />
+            <Picker
+              label={tasbihText.target}
+              value={groupedDigits(target)}
+              onPress={() => router.push('/sheet/tasbih-target')}
+            />
+          </View>
+        </Card>
+      </ScrollView>
+      {/* Outside the scrolling part, where a slip of the thumb would turn a tap into a scroll. */}
+      <TapArea phrase={phrase} count={day.counts[phrase] ?? 0} target={target} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexGrow: 0 },
+  margins: { ...layout.margins, paddingTop: gap[8] },
+  cells: { flexDirection: 'row' },
+});

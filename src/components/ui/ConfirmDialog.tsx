@@ -43,8 +43,8 @@ export function ConfirmDialog() {
       onRequestClose={() => answer(false)}
     >
       <RightToLeft style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.card }]}>
-          <Text role="heading" variant="heading">
+        <View style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.outline }]}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
             {question.title}
           </Text>
           <ScrollView>
@@ -63,13 +63,14 @@ export function ConfirmDialog() {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: gap[24] },
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: gap[16] },
   dialog: {
     width: '100%',
     maxWidth: 420,
-    maxHeight: '90%',
+    maxHeight: '100%',
     gap: gap[12],
     padding: gap[20],
+    borderWidth: 1,
     borderRadius: corner.panel,
   },
 });

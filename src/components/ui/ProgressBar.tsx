@@ -7,9 +7,11 @@ interface ProgressBarProps {
   label: string;
   done: number;
   goal: number;
+  /** The colour of what is left, for a bar on a tint. */
+  track?: string;
 }
 
-export function ProgressBar({ label, done, goal }: ProgressBarProps) {
+export function ProgressBar({ label, done, goal, track }: ProgressBarProps) {
   const colors = useTheme();
   const share = Math.min(1, done / goal);
   return (
@@ -21,7 +23,7 @@ export function ProgressBar({ label, done, goal }: ProgressBarProps) {
       aria-valuemax={goal}
       aria-valuenow={Math.min(done, goal)}
       aria-valuetext={common.outOf(done, goal)}
-      style={[styles.track, { backgroundColor: colors.outline }]}
+      style={[styles.track, { backgroundColor: track ?? colors.outline }]}
     >
       <View style={{ width: `${share * 100}%`, backgroundColor: share === 1 ? colors.success : colors.action }} />
     </View>

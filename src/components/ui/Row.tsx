@@ -5,7 +5,7 @@ import { gap, size } from '@/theme/metrics';
 import { Icon, ONWARD, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { FADED, Touchable, type TouchableProps } from './Touchable';
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -24,11 +24,15 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
 export function Row({ title, subtitle, icon, leading, value, trailing, accessory, style, ...props }: RowProps) {
   const colors = useTheme();
   const chevron = props.onPress && !accessory && <Icon name={ONWARD} size={18} tone="textQuiet" />;
+  // The subtitle stays readable, since it may say why the row is disabled.
+  const faded = props.disabled && FADED;
+  const mark = leading ?? (icon && <Icon name={icon} tone="action" />);
+  const end = trailing === undefined ? chevron : trailing;
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} tone="action" />)}
+      {mark && <View style={faded}>{mark}</View>}
       <View style={styles.titles}>
-        <Text>{title}</Text>
+        <Text style={faded}>{title}</Text>
         {subtitle ? (
           <Text variant="caption" tone="textSecondary">
             {subtitle}
@@ -36,16 +40,16 @@ export function Row({ title, subtitle, icon, leading, value, trailing, accessory
         ) : null}
       </View>
       {value ? (
-        <Text variant="secondary" tone="textSecondary" align="end" style={styles.value}>
+        <Text variant="secondary" tone="textSecondary" align="end" style={[styles.value, faded]}>
           {value}
         </Text>
       ) : null}
-      {trailing === undefined ? chevron : trailing}
+      {end && <View style={faded}>{end}</View>}
     </>
   );
   const rowStyle = [styles.row, accessory ? layout.fill : null, style];
   const row = props.onPress ? (
-    <Touchable {...props} style={rowStyle} pressedStyle={{ backgroundColor: colors.actionTint }}>
+    <Touchable {...props} style={rowStyle} disabledStyle={null} pressedStyle={{ backgroundColor: colors.actionTint }}>
       {content}
     </Touchable>
   ) : (

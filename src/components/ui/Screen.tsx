@@ -16,6 +16,8 @@ interface ScreenProps {
   title: string;
   /** Shows a back button, which leads here when there is no history. Tabs have none. */
   parent?: Href;
+  /** Shows a back button that stays within the route, as between the steps of one. */
+  onBack?: () => void;
   /** Buttons at the end of the title bar. */
   actions?: ReactNode;
   /** Turn off when the content scrolls itself, as a `List` does. It then gets no margins either. */
@@ -25,22 +27,29 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, parent, actions, scrolls = true, footer, children }: ScreenProps) {
+export function Screen({ title, parent, onBack, actions, scrolls = true, footer, children }: ScreenProps) {
   const colors = useTheme();
   const insets = useSafeAreaInsets();
+  const back = parent ? () => goBack(parent) : onBack;
   return (
     <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.page }]}>
       {colors.wash !== colors.page && <LinearGradient colors={[colors.wash, colors.page]} style={styles.wash} />}
       <View role="main" style={[layout.fill, layout.column, { paddingTop: insets.top }]}>
-        <View style={[styles.bar, !parent && styles.tabBar]}>
-          {parent && <IconButton outlined icon={BACKWARD} label={common.back} onPress={() => goBack(parent)} />}
-          <Text role="heading" variant={parent ? 'heading' : 'title'} numberOfLines={2} style={layout.fill}>
+        <View style={[styles.bar, !back && styles.tabBar]}>
+          {back && <IconButton outlined icon={BACKWARD} label={common.back} onPress={back} />}
+          <Text
+            role="heading"
+            variant={back ? 'heading' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.15}
+            style={layout.fill}
+          >
             {title}
           </Text>
           {actions}
         </View>
         {scrolls ? <ScrollingContent>{children}</ScrollingContent> : <View style={layout.fill}>{children}</View>}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderColor: colors.outline }]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -57,8 +66,8 @@ export function ScrollingContent({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   wash: { position: 'absolute', top: 0, start: 0, end: 0, height: 360 },
-  bar: { ...layout.row, minHeight: size.bar + gap[4], paddingHorizontal: gap[12] },
-  tabBar: { paddingStart: size.pageMargin, paddingTop: gap[12], paddingBottom: gap[4] },
+  bar: { ...layout.row, minHeight: size.bar + gap[4], paddingHorizontal: gap[12], paddingVertical: gap[4] },
+  tabBar: { paddingStart: size.pageMargin, paddingTop: gap[12] },
   content: { flexGrow: 1, gap: gap[20], padding: size.pageMargin, paddingTop: gap[8], paddingBottom: gap[24] },
-  footer: { gap: gap[8], paddingHorizontal: size.pageMargin, paddingVertical: gap[12] },
+  footer: { gap: gap[8], paddingHorizontal: size.pageMargin, paddingVertical: gap[12], borderTopWidth: 1 },
 });

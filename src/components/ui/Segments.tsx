@@ -27,7 +27,12 @@ export function Segments<Value extends string | number>({ label, options, value,
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && { backgroundColor: colors.card, borderColor: colors.action }]}
           >
-            <Text variant="secondary" tone={chosen ? 'action' : 'textSecondary'} align="center">
+            <Text
+              variant="secondary"
+              tone={chosen ? 'action' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={1.15}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -38,12 +43,14 @@ export function Segments<Value extends string | number>({ label, options, value,
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: corner.card },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: corner.card },
   segment: {
-    flex: 1,
+    // A long label takes room from its neighbours, and then a line of its own, so that no word breaks.
+    flexGrow: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
     minHeight: size.target,
-    paddingHorizontal: gap[4],
+    paddingHorizontal: gap[8],
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: corner.card,

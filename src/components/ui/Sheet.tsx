@@ -58,7 +58,7 @@ export function Sheet({
         style={[styles.panel, tall && layout.fill, { backgroundColor: colors.page, borderColor: colors.outline }]}
       >
         <View style={styles.bar}>
-          <Text role="heading" variant="heading" style={layout.fill}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3} style={layout.fill}>
             {title}
           </Text>
           {actions}
@@ -76,7 +76,8 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'flex-end' },
+  // Clipped, or the panel's shadow would fall on the mini player.
+  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   panel: {
     ...layout.column,
     flexShrink: 1,

@@ -1,6 +1,7 @@
 import NativeSlider, { type SliderProps } from '@react-native-community/slider';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '@/theme/appearance';
+import { blend } from '@/theme/colors';
 import { size } from '@/theme/metrics';
 
 export function Slider({ label, style, ...props }: SliderProps & { label: string }) {
@@ -17,7 +18,7 @@ export function Slider({ label, style, ...props }: SliderProps & { label: string
       inverted={Platform.OS === 'web'}
       tapToSeek
       minimumTrackTintColor={colors.action}
-      maximumTrackTintColor={colors.control}
+      maximumTrackTintColor={blend(colors.control, colors.page, 0.4)}
       thumbTintColor={colors.action}
       style={[styles.slider, style]}
     />

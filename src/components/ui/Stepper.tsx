@@ -30,7 +30,7 @@ export function Stepper({ label, value, min, max, onChange, format = arabicDigit
         disabled={value <= min}
         onPress={() => step(-1)}
       />
-      <Text variant="strong" align="center" aria-live="polite" style={styles.value}>
+      <Text variant="strong" align="center" aria-live="polite" maxFontSizeMultiplier={1.3} style={styles.value}>
         {format(value)}
       </Text>
       <IconButton
@@ -47,5 +47,5 @@ export function Stepper({ label, value, min, max, onChange, format = arabicDigit
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 44 },
+  value: { minWidth: 56 },
 });

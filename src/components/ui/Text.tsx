@@ -18,20 +18,39 @@ export interface TextProps extends NativeTextProps {
   align?: keyof typeof ALIGNMENTS;
 }
 
-export function Text({ variant = 'body', tone = 'text', align = 'start', style, ...props }: TextProps) {
+const LARGEST_SCALE = 2;
+
+/** `maxFontSizeMultiplier` bounds the app's scale and the system's together, since they multiply. */
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  align = 'start',
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps) {
   const { colors, textScale } = useAppearance();
+  const largest = maxFontSizeMultiplier ?? LARGEST_SCALE;
+  const scale = Math.min(textScale, largest);
   const { fontFamily, fontSize, lineHeight } = textVariants[variant];
   const base: TextStyle = {
     fontFamily,
-    fontSize: fontSize * textScale,
-    lineHeight: Math.round(lineHeight * textScale),
+    fontSize: fontSize * scale,
+    lineHeight: Math.round(lineHeight * scale),
     color: colors[tone],
     textAlign: ALIGNMENTS[align],
     writingDirection: 'rtl',
   };
   // React Native reads `aria-live` on views but not on text.
   const live = props['aria-live'] === 'polite' ? 'polite' : undefined;
-  return <NativeText maxFontSizeMultiplier={1.6} accessibilityLiveRegion={live} {...props} style={[base, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={largest / scale}
+      accessibilityLiveRegion={live}
+      {...props}
+      style={[base, style]}
+    />
+  );
 }
 
 /** A run inside a `Text`, marked as a search match. Mark whole words, or their letters lose their joins. */

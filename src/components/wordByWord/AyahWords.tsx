@@ -9,13 +9,11 @@ import { wordsOf } from '@/lib/quran/words';
 import type { Phrase } from '@/lib/wordByWord/phrases';
 import { useRecitedWord } from '@/lib/wordByWord/useRecitedWord';
 import { wordByWord } from '@/strings/wordByWord';
-import { useTheme } from '@/theme/appearance';
 import { gap } from '@/theme/metrics';
 import { PhraseRow } from './PhraseRow';
 import { useFollowedRow } from './useFollowedRow';
 
 export function AyahWords({ id, text, phrases }: { id: AyahId; text: string; phrases: readonly Phrase[] }) {
-  const colors = useTheme();
   const words = wordsOf(text);
   const { word, approximate } = useRecitedWord(id, words);
   const firstWords = phrases.map(({ first }) => first);
@@ -24,13 +22,7 @@ export function AyahWords({ id, text, phrases }: { id: AyahId; text: string; phr
 
   return (
     <View style={layout.fill}>
-      <ScrollView
-        ref={scroller}
-        {...scrollProps}
-        tabIndex={0}
-        style={[styles.scroller, { borderColor: colors.outline }]}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollView ref={scroller} {...scrollProps} tabIndex={0} contentContainerStyle={styles.content}>
         {phrases.map((phrase, at) => (
           <PhraseRow
             key={phrase.first}
@@ -57,8 +49,7 @@ export function AyahWords({ id, text, phrases }: { id: AyahId; text: string; phr
 }
 
 const styles = StyleSheet.create({
-  scroller: { borderBottomWidth: 1 },
   content: { ...layout.margins, paddingBottom: gap[24] },
   sources: { marginTop: gap[8], marginBottom: gap[20] },
-  approximate: { ...layout.margins, paddingTop: gap[8] },
+  approximate: { ...layout.margins, paddingVertical: gap[4] },
 });

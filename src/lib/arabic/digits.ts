@@ -4,6 +4,11 @@ export function arabicDigits(value: number | string): string {
   return String(value).replace(/[0-9]/g, (digit) => ARABIC_DIGITS.charAt(Number(digit)));
 }
 
+/** Parts the thousands from five digits up, where a run of dots for zeros cannot be counted by eye. */
+export function groupedDigits(value: number): string {
+  return arabicDigits(value < 10_000 ? value : String(value).replace(/\B(?=(\d{3})+$)/g, '٬'));
+}
+
 /** Turns Arabic-Indic and Persian digits into Latin ones. Both blocks start at a multiple of 16. */
 export function latinDigits(text: string): string {
   return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));

@@ -1,9 +1,9 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { LoadFailed, Spinner } from '@/components/ui/Await';
-import { Screen } from '@/components/ui/Screen';
 import type { Resource } from '@/lib/content/resource';
 import { useResource } from '@/lib/content/useResource';
+import { LoadFailed, Spinner } from './Await';
+import { Screen } from './Screen';
 
 interface AwaitScreenProps<T> {
   /** The title until the content has its own. */
