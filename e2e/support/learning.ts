@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { existsSync } from 'node:fs';
 import { expect } from './app';
+import { seriousViolations, sidewaysOverflow } from './audit';
 
 export const HAS_HADITH = existsSync('assets/content/hadith_catalogue.content');
 
@@ -16,8 +16,6 @@ export async function copied(page) {
 
 /** Nothing serious for a screen reader, and nothing wider than the window. */
 export async function expectUsable(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-  expect(await page.evaluate(() => document.documentElement.scrollWidth - window.innerWidth)).toBe(0);
+  expect(await seriousViolations(page)).toEqual([]);
+  expect(await sidewaysOverflow(page)).toEqual([]);
 }
