@@ -30,13 +30,13 @@ function DrawnLine({ typesetting, line, top, height, colors, marks, touch }: Qur
   const word = wordStyle(fontSize, height, colors.text);
 
   return (
-    <View testID="quran-line" aria-hidden style={[styles.placed, { top, width, height }]}>
+    <View testID="quran-line" aria-hidden style={[styles.line, { top, width, height }]}>
       {placeWords(typesetting, line).map((run, at) => {
         const { surah, ayah } = refOf(run.ayah);
         const own = marks?.filter((mark) => mark.ayah === run.ayah);
         const frame = {
           testID: `ayah-${surah}-${ayah}`,
-          style: [styles.placed, { start: run.start, width: run.width, height }],
+          style: [styles.run, { start: run.start, width: run.width, height }],
         };
         const content = (
           <>
@@ -88,5 +88,7 @@ export const QuranLine = memo(
 );
 
 const styles = StyleSheet.create({
-  placed: { position: 'absolute', outlineWidth: 0, outlineStyle: 'solid' },
+  line: { position: 'absolute' },
+  // Word boxes overhang their run, and Android would let them take a neighbour's touches.
+  run: { position: 'absolute', pointerEvents: 'box-only', outlineWidth: 0, outlineStyle: 'solid' },
 });

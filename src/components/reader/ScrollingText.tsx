@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { mayAnimate } from '@/lib/device/motion';
 import { useKeyboardKeys } from '@/lib/device/useKeyboardKeys';
@@ -44,6 +44,15 @@ export function ScrollingText({
     return { scroller, driver: createScrollDriver(scroller), noteHeights, flowFor };
   });
   const { flow, rows, contentHeight, jump } = useStore(scroller.store);
+  // Phones draw their first frame here, before the first jump can reach them.
+  const [firstOffset] = useState({ x: 0, y: jump.offset });
+  // On Android a scroll would win over an upright pinch, and cancel it.
+  const [yieldsToPinch, setYieldsToPinch] = useState(false);
+
+  function setFingers(count: number) {
+    driver.setTouching(count > 0);
+    setYieldsToPinch(Platform.OS === 'android' && count > 1);
+  }
 
   useLayoutEffect(() => {
     const current = scroller.store.getState().flow.typesetting;
@@ -96,6 +105,8 @@ export function ScrollingText({
       ref={scrollView}
       testID="reader-scroll"
       showsVerticalScrollIndicator={false}
+      contentOffset={firstOffset}
+      scrollEnabled={!yieldsToPinch}
       scrollsToTop={false}
       scrollEventThrottle={1}
       // A browser sends a last event after the view is removed, with no height and an offset of zero.
@@ -104,9 +115,9 @@ export function ScrollingText({
       }
       onLayout={({ nativeEvent: { layout } }) => scroller.resize(layout.height)}
       onContentSizeChange={repeatJump}
-      onTouchStart={() => driver.setTouching(true)}
-      onTouchEnd={() => driver.setTouching(false)}
-      onTouchCancel={() => driver.setTouching(false)}
+      onTouchStart={({ nativeEvent }) => setFingers(nativeEvent.touches.length)}
+      onTouchEnd={({ nativeEvent }) => setFingers(nativeEvent.touches.length)}
+      onTouchCancel={() => setFingers(0)}
       onScrollBeginDrag={() => driver.setTouching(true)}
       onScrollEndDrag={() => driver.setTouching(false)}
     >

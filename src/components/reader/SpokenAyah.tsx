@@ -27,12 +27,15 @@ export const SpokenAyah = memo(function SpokenAyah({
   touch,
 }: SpokenAyahProps) {
   const text = portableText(itemAt(typesetting.mushaf.text, ayah));
+  const openSheet = () => touch.onLongPress(ayah);
   return (
     <Pressable
       role="button"
       aria-label={common.facts(text, quran.ayah(refOf(ayah).ayah), ...(bookmarked ? [quran.reader.bookmarked] : []))}
       accessibilityHint={quran.reader.ayahHint}
-      onPress={() => touch.onLongPress(ayah)}
+      onPress={openSheet}
+      // Otherwise VoiceOver would tap the line that is drawn on top.
+      onAccessibilityTap={openSheet}
       style={[styles.target, { top, height, width: typesetting.width }]}
     />
   );

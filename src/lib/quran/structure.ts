@@ -58,7 +58,7 @@ export const pageOf = (id: AyahId): number => indexOfSpan(pageStarts, id) + 1;
 export const firstAyahOfPage = (page: number): AyahId => itemAt(pageStarts, page - 1);
 
 /** From 0 to 239. */
-export const quarterOf = (id: AyahId): number => indexOfSpan(quarterStarts, id);
+const quarterOf = (id: AyahId): number => indexOfSpan(quarterStarts, id);
 
 export const juzOf = (id: AyahId): number => Math.floor(quarterOf(id) / QUARTERS_PER_JUZ) + 1;
 export const firstAyahOfJuz = (juz: number): AyahId => itemAt(quarterStarts, (juz - 1) * QUARTERS_PER_JUZ);

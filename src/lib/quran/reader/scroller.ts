@@ -22,7 +22,7 @@ const TOP_MARGIN = 8;
 /** Lets the last line clear the reader's controls. */
 const END_MARGIN = 72;
 
-export interface ScrollerState {
+interface ScrollerState {
   flow: Flow;
   rows: PlacedRow[];
   contentHeight: number;
@@ -30,7 +30,7 @@ export interface ScrollerState {
   jump: { offset: number };
 }
 
-export interface ScrollerOptions {
+interface ScrollerOptions {
   flow: Flow;
   word: WordId;
   viewportHeight: number;

@@ -1,6 +1,6 @@
 import { changeSettings, settings, type Settings } from '@/lib/settings/settings';
 
-export type ReaderView = 'flowing' | 'printed' | 'byAyah';
+type ReaderView = 'flowing' | 'printed' | 'byAyah';
 
 export function viewOf({ showTafsir, showTranslation, printedPage }: Settings): ReaderView {
   if (showTafsir || showTranslation) return 'byAyah';

@@ -8,7 +8,7 @@ import { createPageTimer } from './pageTimer';
 
 const SAVE_EVERY_MS = 250;
 
-export interface Position {
+interface Position {
   word: WordId;
   ayah: AyahId;
 }

@@ -11,7 +11,7 @@ export type PrintedLine = 'heading' | 'basmala' | number;
 /** The Madinah mushaf's own line breaks, by page. */
 export type PrintedLines = { firstWord: WordId; lines: PrintedLine[] }[];
 
-export interface PrintedPage {
+interface PrintedPage {
   typesetting: Typesetting;
   rows: Row[];
 }

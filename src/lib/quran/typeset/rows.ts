@@ -18,7 +18,7 @@ export type Row = RowContent & {
 };
 
 // The font's ink spans 1.84 em.
-export const LEADING = 1.95;
+const LEADING = 1.95;
 
 export const lineHeightAt = (fontSize: number): number => Math.round(fontSize * LEADING);
 
