@@ -48,6 +48,13 @@ export function createWalker(page, seed) {
     return tapped.has(name) ? 1 : 3;
   }
 
+  async function hold(x, y) {
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.clock.runFor(700);
+    await page.mouse.up();
+  }
+
   async function tap() {
     if (random() < 0.2) {
       await page.mouse.move(195, 500);
@@ -60,7 +67,7 @@ export function createWalker(page, seed) {
     const controls = await controlsOn(page, random() < 0.8);
     const { role, name, x, y } = weighted(controls, (control) => appeal(control, controls));
     tapped.add(name);
-    if (role === 'ayah' && random() < 0.6) await page.mouse.click(x, y, { delay: 600 });
+    if (role === 'ayah' && random() < 0.6) await hold(x, y);
     else await page.mouse.click(x, y, { clickCount: random() < 0.1 ? 2 : 1 });
     if (role !== 'field') return `${role} ${name}`;
 
