@@ -18,6 +18,11 @@ const LISTS = {
     of: (data) => data.bookmarks.map(({ surah, ayah }) => `${surah}:${ayah}`),
     removedBy: /أزل العلامة|احذف/,
   },
+  // Short readings make way for newer ones, but never push out a long one.
+  places: {
+    of: (data) => (data.readingPlaces.some(({ pagesRead }) => pagesRead >= 10) ? ['the long reading'] : []),
+    removedBy: /احذف/,
+  },
   favourites: {
     of: (data) => data.listening.favourites.map(({ type, refId }) => `${type} ${refId}`),
     removedBy: /من المفضلة/,
@@ -32,7 +37,6 @@ export function lossesBetween(before, after, tapped) {
   for (const name of DATED) if (changed(name, pastOf)) losses.push(`past days of ${name}`);
   if (after.tasbih.totalCount < before.tasbih.totalCount) losses.push('the tasbih total');
   if (!after.prayerSettings.city) losses.push('the city');
-  if (after.readingPlaces.length < before.readingPlaces.length - 1) losses.push('reading places');
 
   for (const [name, { of, removedBy }] of Object.entries(LISTS)) {
     const missing = gone(of(before), of(after));
