@@ -71,3 +71,16 @@ test('an address that names no chapter, dhikr, occasion or goal says so', async 
     await expect(page.getByText('هذه الصفحة غير موجودة')).toBeVisible();
   }
 });
+
+test.describe('when the adhkar cannot be read', () => {
+  test.use({ expectedErrors: /Failed to load resource/ });
+
+  test('a chapter keeps its way back, and can be tried again', async ({ page }) => {
+    await page.route(/adhkar.*\.content/, (route) => route.abort(), { times: 1 });
+    await page.goto('/adhkar/26');
+    await expect(page.getByText('تعذّر فتح هذا المحتوى')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'رجوع' })).toBeVisible();
+    await page.getByRole('button', { name: 'أعد المحاولة' }).click();
+    await expect(counter(page, 0)).toHaveText('٠ من ٣');
+  });
+});

@@ -60,6 +60,10 @@ const LARGEST_FONT = {
   haptics: true,
 };
 
+// Without a log, the statistics draw no chart.
+const TODAY = new Date().toLocaleDateString('en-CA', { timeZone: MAKKAH.tz });
+const A_LOGGED_DAY = { [`log/tasbih/${TODAY.slice(0, 7)}`]: { [TODAY]: { counts: { tasbih: 4321 } } } };
+
 test.use({ viewport: { width: 320, height: 640 } });
 
 test('every route file has an example', () => {
@@ -77,7 +81,7 @@ for (const [route, addresses] of Object.entries(EXAMPLES)) {
       page.on('request', (request) => {
         if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(`${baseURL}/`)) outside.push(request.url());
       });
-      await seed(page, { prayer: settingsIn(MAKKAH), settings: LARGEST_FONT });
+      await seed(page, { prayer: settingsIn(MAKKAH), settings: LARGEST_FONT, ...A_LOGGED_DAY });
       await page.goto(address);
       await expect(page.getByRole('heading').first()).toBeVisible();
       await expect(page.getByLabel('جارٍ التحميل')).toHaveCount(0);

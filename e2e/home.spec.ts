@@ -56,3 +56,13 @@ test('the shortcuts lead to their screens', async ({ page }) => {
     await page.goBack();
   }
 });
+
+test("the day's progress leads to where it is made", async ({ page }) => {
+  await openIn(page, MAKKAH, '/');
+  await page.getByRole('link', { name: 'التسبيح، ٠ من ١٠٠' }).click();
+  await page.getByTestId('tasbih-tap').click();
+  await press(page, 'رجوع');
+  await expect(page.getByRole('link', { name: 'التسبيح، ١ من ١٠٠' })).toBeVisible();
+  await page.getByRole('link', { name: 'صفحات الورد' }).click();
+  await expect(page).toHaveURL('/quran');
+});

@@ -88,3 +88,11 @@ test('in a long ayah the recited word is kept in view', async ({ page, host }) =
   await expect(page.getByTestId('word').last()).not.toBeInViewport();
   await expect(page.getByTestId('recited-word').filter({ hasText: 'Seat' })).toBeInViewport({ timeout: 40_000 });
 });
+
+test('More opens word by word at the last reading position', async ({ page }) => {
+  await page.goto('/quran/18?ayah=10');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('updatedAt');
+  await page.goto('/more');
+  await page.getByRole('button', { name: 'كلمة بكلمة' }).click();
+  await expect(page).toHaveURL('/words/18?ayah=10');
+});

@@ -54,8 +54,11 @@ test('acceptance 2: with location denied, choosing a city fills in the times', a
   await expect(timeOf(page, 'fajr')).toContainText('٤:٠٨ ص');
 });
 
-test('the method can be changed during onboarding', async ({ page }) => {
+test('the city and the method can be changed during onboarding', async ({ page }) => {
   await page.goto('/');
+  await press(page, 'اختر مدينة');
+  await press(page, /^الرياض/);
+  await press(page, 'رجوع');
   await press(page, 'اختر مدينة');
   await press(page, /^جدة/);
   await press(page, /طريقة الحساب/);

@@ -20,6 +20,7 @@ test('the charts, heatmap and streak show the logs, in text too', async ({ page 
   const chart = page.getByTestId('chart-pages');
   await expect(chart.locator('canvas')).toBeVisible();
   await expect(described(chart, 'الجمعة ١ يناير، ٤ من ٤')).toBeVisible();
+  await expect(page.getByTestId('chart-tasbih')).toContainText('لا تسبيح مسجّل');
   await page.getByRole('radio', { name: 'أسبوعي' }).click();
   await expect(described(chart, 'أسبوع ٢٦ ديسمبر، ١٠ من ٢٨')).toBeVisible();
 

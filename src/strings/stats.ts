@@ -29,12 +29,17 @@ export const statsText = {
 
   period: 'فترة الرسم البياني',
   periods: { day: 'يومي', week: 'أسبوعي' } satisfies Record<Period, string>,
+  nothingYet: {
+    prayers: 'لا صلوات مسجّلة في هذه الفترة. سجّل صلواتك من الرئيسية.',
+    pages: 'لا صفحات مقروءة في هذه الفترة. تُحتسب الصفحات وأنت تقرأ.',
+    tasbih: 'لا تسبيح مسجّل في هذه الفترة. يُحتسب ما تعدّه في المسبحة.',
+  } satisfies Record<GoalKind, string>,
   chartNote: 'الخط الأفقي هو الهدف، والعمود الأخضر بلغه. يبدأ الأسبوع يوم السبت.',
   barLabel: (period: Period, start: DateKey) =>
     period === 'day' ? itemAt(WEEKDAY_LETTERS, dateParts(start).weekday) : dayAndMonth(start).replace(' ', '\n'),
   barName: (period: Period, start: DateKey) =>
     `${period === 'day' ? weekdayName(start) : 'أسبوع'} ${dayAndMonth(start)}`,
-  /** Short enough to stand over a bar. */
+  /** Short enough to stand under a bar. */
   barValue: (value: number) => (value < 10_000 ? arabicDigits(value) : counted(Math.floor(value / 1000), THOUSAND)),
 
   consistency: 'المواظبة',

@@ -73,11 +73,13 @@ function buildColors(scheme: Scheme, background: BackgroundId) {
   const grounds = GROUNDS[background][scheme];
   const inks = INKS[scheme];
   const dyes = DYES[scheme];
+  // Blue over the sand card would still be grey.
+  const underAction = scheme === 'light' ? GROUNDS.parchment.light.card : grounds.card;
   return {
     ...grounds,
     ...inks,
     scheme,
-    actionTint: blend(dyes.action, grounds.card, dyes.share),
+    actionTint: blend(dyes.action, underAction, dyes.share),
     currentTint: blend(dyes.current, grounds.card, 0.2),
     successTint: blend(dyes.success, grounds.card, dyes.share),
     dangerTint: blend(dyes.danger, grounds.card, dyes.share),

@@ -25,7 +25,7 @@ export function Shortcuts() {
             <View style={styles.icon}>
               <Icon name={icon} size={26} tone="action" />
             </View>
-            <Text variant="caption" align="center">
+            <Text variant="caption" align="center" maxFontSizeMultiplier={1.5}>
               {homeText.shortcuts[name]}
             </Text>
           </Touchable>

@@ -33,7 +33,7 @@ export function MoreScreen() {
       </Card>
       <Card title={moreText.learning}>
         <LinkRow to="/learn" icon="library-outline" title={learnStrings.title} subtitle={moreText.learnHint} />
-        <Row icon="text-outline" title={wordByWord.title} subtitle={moreText.wordsHint} onPress={openWords} />
+        <Row icon="reader-outline" title={wordByWord.title} subtitle={moreText.wordsHint} onPress={openWords} />
         <LinkRow to="/quiz" icon="help-circle-outline" title={quizStrings.title} />
         <LinkRow to="/memorise" icon="school-outline" title={memoriseStrings.title} />
       </Card>

@@ -47,10 +47,12 @@ export function TimesList({ setup: { calculation, now }, date, accessoryOf }: Ti
           >
             <View accessible style={styles.facts}>
               <Icon name={TIME_ICONS[name]} size={20} tone={isNext ? 'currentText' : 'action'} />
-              <Text {...look} style={layout.fill}>
+              <Text {...look} maxFontSizeMultiplier={1.6} style={layout.fill}>
                 {timeNames[name]}
               </Text>
-              <Text {...look}>{clockText(times[name], calculation.tz)}</Text>
+              <Text {...look} maxFontSizeMultiplier={1.6}>
+                {clockText(times[name], calculation.tz)}
+              </Text>
             </View>
             {accessoryOf && <View style={styles.accessory}>{accessoryOf(name)}</View>}
           </View>

@@ -3,6 +3,7 @@ import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import type { SkiaModule } from '@/components/ui/WithSkia';
 import type { Compass } from '@/lib/qibla/useCompass';
 import { qiblaText } from '@/strings/qibla';
 import { duration } from '@/theme/metrics';
@@ -10,6 +11,7 @@ import { DialFace } from './DialFace';
 
 const GLIDE = { duration: duration.sensor, easing: Easing.linear, useNativeDriver: Platform.OS !== 'web' };
 const CARDINAL_INSET = 34;
+export const POINTER_SIZE = 24;
 
 /** Follows the heading without rendering. */
 function useRotation(compass: Compass) {
@@ -25,20 +27,21 @@ function useRotation(compass: Compass) {
 }
 
 interface DialProps {
+  skia: SkiaModule;
   compass: Compass;
   bearing: number;
   diameter: number;
 }
 
 /** Turns under a fixed pointer. Everything is placed by rotation, which right-to-left does not mirror. */
-export function Dial({ compass, bearing, diameter }: DialProps) {
+export function Dial({ skia, compass, bearing, diameter }: DialProps) {
   const rotate = useRotation(compass);
   const aligned = useStore(compass, ({ status }) => status === 'aligned');
   return (
     <View style={styles.dial}>
-      <Icon name="caret-down" size={24} tone={aligned ? 'success' : 'text'} />
+      <Icon name="caret-down" size={POINTER_SIZE} tone={aligned ? 'success' : 'text'} />
       <Animated.View testID="qibla-dial" style={{ width: diameter, height: diameter, transform: [{ rotate }] }}>
-        <DialFace diameter={diameter} bearing={bearing} aligned={aligned} />
+        <DialFace skia={skia} diameter={diameter} bearing={bearing} aligned={aligned} />
         {qiblaText.cardinals.map((name, at) => (
           <View
             key={name}

@@ -18,6 +18,7 @@ jest.mock('expo-keep-awake', () => ({
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('@/lib/device/foreground', () => jest.requireActual('@test/fakes/foreground'));
 jest.mock('@/lib/device/haptics', () => ({ haptics: { success: jest.fn() } }));
+jest.mock('@/components/ui/WithSkia', () => ({ WithSkia: ({ children }) => children() }));
 jest.mock('./DialFace', () => ({ DialFace: jest.fn(() => null) }));
 
 /** Holds an iPhone still until the smoothing has caught up. */

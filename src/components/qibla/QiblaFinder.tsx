@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
+import { WithSkia } from '@/components/ui/WithSkia';
 import { useScreenAwake } from '@/lib/device/useScreenAwake';
 import { distanceKm } from '@/lib/places/distance';
 import type { Place } from '@/lib/places/place';
@@ -13,7 +14,7 @@ import { useStored } from '@/lib/storage/useStored';
 import { degreesText, qiblaText } from '@/strings/qibla';
 import { gap } from '@/theme/metrics';
 import { CurrentHeading, StatusPill } from './CompassReadout';
-import { Dial } from './Dial';
+import { Dial, POINTER_SIZE } from './Dial';
 
 const WIDEST_DIAL = 320;
 // Nearer than this, the error of a fix, or the breadth of a city, turns the bearing by several degrees.
@@ -39,7 +40,13 @@ export function QiblaFinder({ place }: { place: Place }) {
   return (
     <>
       <View style={styles.finder}>
-        {sensing && <Dial compass={compass} bearing={bearing} diameter={diameter} />}
+        {sensing && (
+          <View style={{ minHeight: diameter + POINTER_SIZE }}>
+            <WithSkia>
+              {(skia) => <Dial skia={skia} compass={compass} bearing={bearing} diameter={diameter} />}
+            </WithSkia>
+          </View>
+        )}
         <StatusPill compass={compass} />
         <View>
           <Text variant="display" align="center" maxFontSizeMultiplier={1}>

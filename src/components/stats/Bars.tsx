@@ -17,31 +17,34 @@ export function Bars({ totals }: { totals: readonly Progress[] }) {
   const column = width / totals.length;
 
   return (
-    <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.frame}>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.frame}>
       <WithSkia>
-        {({ Canvas, Group, Rect }) => (
-          <Canvas style={{ width, height: BARS_HEIGHT }}>
-            <Rect x={0} y={BARS_HEIGHT - LINE} width={width} height={LINE} color={colors.outline} />
-            {totals.map((total, at) => {
-              const left = width - (at + 1) * column;
-              return (
-                <Group key={at}>
-                  <Rect
-                    x={left + (column - BAR_WIDTH) / 2}
-                    y={yOf(total.done)}
-                    width={BAR_WIDTH}
-                    height={yOf(0) - yOf(total.done)}
-                    color={isMet(total) ? colors.success : colors.action}
-                  />
-                  <Rect x={left} y={yOf(total.goal) - LINE} width={column} height={LINE} color={colors.control} />
-                </Group>
-              );
-            })}
-          </Canvas>
+        {({ Canvas, Group, Rect, RoundedRect }) => (
+          <View aria-hidden>
+            <Canvas style={{ width, height: BARS_HEIGHT }}>
+              <Rect x={0} y={BARS_HEIGHT - LINE} width={width} height={LINE} color={colors.outline} />
+              {totals.map((total, at) => {
+                const left = width - (at + 1) * column;
+                return (
+                  <Group key={at}>
+                    <RoundedRect
+                      r={3}
+                      x={left + (column - BAR_WIDTH) / 2}
+                      y={yOf(total.done)}
+                      width={BAR_WIDTH}
+                      height={yOf(0) - yOf(total.done)}
+                      color={isMet(total) ? colors.success : colors.action}
+                    />
+                    <Rect x={left} y={yOf(total.goal) - 1} width={column} height={1} color={colors.control} />
+                  </Group>
+                );
+              })}
+            </Canvas>
+          </View>
         )}
       </WithSkia>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { height: BARS_HEIGHT, overflow: 'hidden' } });
+const styles = StyleSheet.create({ frame: { minHeight: BARS_HEIGHT, overflow: 'hidden' } });

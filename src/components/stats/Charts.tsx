@@ -10,6 +10,8 @@ import { recentTotals, type Period, type Total } from '@/lib/tracking/history';
 import { useRecentHistory } from '@/lib/tracking/useHistory';
 import { common } from '@/strings/common';
 import { statsText } from '@/strings/stats';
+import { gap } from '@/theme/metrics';
+import { fonts } from '@/theme/type';
 import { Bars } from './Bars';
 
 const PERIODS = (['day', 'week'] as const).map((value) => ({ value, label: statsText.periods[value] }));
@@ -19,11 +21,11 @@ function BarText({ period, start, done, goal }: Total & { period: Period }) {
   const spoken = common.facts(statsText.barName(period, start), common.outOf(done, goal));
   return (
     <View accessible role="img" aria-label={spoken} style={layout.fill}>
-      <Text variant="smallest" tone="textSecondary" align="center" maxFontSizeMultiplier={1}>
-        {statsText.barLabel(period, start)}
-      </Text>
-      <Text variant="smallest" align="center" maxFontSizeMultiplier={1}>
+      <Text variant="smallest" align="center" maxFontSizeMultiplier={1.15} style={styles.value}>
         {statsText.barValue(done)}
+      </Text>
+      <Text variant="smallest" tone="textSecondary" align="center" maxFontSizeMultiplier={1.15}>
+        {statsText.barLabel(period, start)}
       </Text>
     </View>
   );
@@ -39,12 +41,20 @@ export function Charts({ date }: { date: DateKey }) {
         const totals = recentTotals(history, kind, period, date);
         return (
           <Card key={kind} padded testID={`chart-${kind}`} title={statsText.kinds[kind]}>
-            <Bars totals={totals} />
-            <View style={styles.columns}>
-              {totals.map((total) => (
-                <BarText key={total.start} period={period} {...total} />
-              ))}
-            </View>
+            {totals.every(({ done }) => done === 0) ? (
+              <Text variant="secondary" tone="textSecondary">
+                {statsText.nothingYet[kind]}
+              </Text>
+            ) : (
+              <>
+                <Bars totals={totals} />
+                <View style={styles.columns}>
+                  {totals.map((total) => (
+                    <BarText key={total.start} period={period} {...total} />
+                  ))}
+                </View>
+              </>
+            )}
           </Card>
         );
       })}
@@ -55,4 +65,7 @@ export function Charts({ date }: { date: DateKey }) {
   );
 }
 
-const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', marginTop: -gap[8] },
+  value: { fontFamily: fonts.strong },
+});

@@ -22,7 +22,7 @@ export function HeatmapDay({ date, met, isToday }: { date: DateKey; met: number;
   const spoken = common.facts(dayAndMonth(date), itemAt(statsText.goalsMet, met));
   return (
     <View accessible role="img" aria-label={spoken} style={[styles.day, look]}>
-      <Text variant="caption" align="center" maxFontSizeMultiplier={1}>
+      <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
         {arabicDigits(dateParts(date).day)}
       </Text>
       <View style={styles.dots}>

@@ -13,7 +13,7 @@ interface CellProps {
 
 function Label({ children }: { children: string }) {
   return (
-    <Text variant="caption" tone="textSecondary">
+    <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={1.3}>
       {children}
     </Text>
   );

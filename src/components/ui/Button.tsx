@@ -26,7 +26,7 @@ export function Button({ label, icon, kind = 'tinted', style, ...props }: Button
   return (
     <Touchable {...props} style={[styles.button, look, style]}>
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text variant="strong" tone={tone} align="center" style={styles.label}>
+      <Text variant="strong" tone={tone} align="center" maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -18,7 +18,7 @@ export interface TextProps extends NativeTextProps {
   align?: keyof typeof ALIGNMENTS;
 }
 
-const LARGEST_SCALE = 2;
+export const LARGEST_SCALE = 2;
 
 /** `maxFontSizeMultiplier` bounds the app's scale and the system's together, since they multiply. */
 export function Text({

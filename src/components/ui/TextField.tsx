@@ -6,7 +6,7 @@ import { corner, gap } from '@/theme/metrics';
 import { textVariants } from '@/theme/type';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LARGEST_SCALE, Text } from './Text';
 
 interface InputBoxProps extends TextInputProps {
   label: string;
@@ -27,6 +27,7 @@ function InputBox({ label, invalid = false, before, after, ...input }: InputBoxP
         autoCapitalize="none"
         placeholderTextColor={colors.textQuiet}
         keyboardAppearance={colors.scheme}
+        maxFontSizeMultiplier={LARGEST_SCALE / textScale}
         {...input}
         style={[styles.input, { color: colors.text, fontFamily, fontSize: fontSize * textScale }]}
       />

@@ -4,7 +4,7 @@ import { lazyResource } from '@/lib/content/resource';
 import { loadSkiaEngine } from '@/lib/device/skiaEngine';
 import { Await } from './Await';
 
-type SkiaModule = typeof Skia;
+export type SkiaModule = typeof Skia;
 
 // The only import of Skia. With a second one, the web build would move it to a shared chunk that loads at launch.
 const skia = lazyResource<SkiaModule>(async () => {

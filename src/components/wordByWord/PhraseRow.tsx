@@ -33,7 +33,14 @@ function Word({ text, gloss, look }: WordProps) {
       >
         {text}
       </Text>
-      <Text variant="caption" tone="textSecondary" align="center" accessibilityLanguage="en" style={styles.gloss}>
+      <Text
+        variant="caption"
+        tone="textSecondary"
+        align="center"
+        accessibilityLanguage="en"
+        maxFontSizeMultiplier={1.3}
+        style={styles.gloss}
+      >
         {/* Android ignores `writingDirection`, and would turn a gloss's brackets around without this mark. */}
         {`\u200e${gloss}\u200e`}
       </Text>
