@@ -11,25 +11,25 @@ const HEADROOM = COUNTER_HEIGHT + gap[32];
 export function useCardScroll(openAt: number) {
   const scroller = useRef<ScrollView>(null);
   const heights = useRef(new Map<number, number>());
-  const opened = useRef(false);
+  const movedOn = useRef(false);
 
   function moveTo(place: number, animated: boolean) {
     const top = [...heights.current].reduce((sum, [at, height]) => (at < place ? sum + height : sum), 0);
     scroller.current?.scrollTo({ y: Math.max(0, top - HEADROOM), animated });
   }
 
-  const scrollTo = (place: number) => moveTo(place, mayAnimate());
-
-  function open() {
-    if (opened.current || heights.current.size <= openAt) return;
-    opened.current = true;
-    // A frame later the other cards have reported too, and Android knows the content's height.
-    requestAnimationFrame(() => moveTo(openAt, false));
+  function scrollTo(place: number) {
+    movedOn.current = true;
+    moveTo(place, mayAnimate());
   }
 
   function measure(place: number, { nativeEvent }: LayoutChangeEvent) {
-    heights.current.set(place, nativeEvent.layout.height);
-    open();
+    const { height } = nativeEvent.layout;
+    if (height === 0 || height === heights.current.get(place)) return;
+    heights.current.set(place, height);
+    // A card of ayat grows once it knows its width, so each change above the opening card aims again.
+    // The frame's wait lets Android learn the content's height.
+    if (!movedOn.current && place < openAt) requestAnimationFrame(() => moveTo(openAt, false));
   }
 
   return { scroller, measure, scrollTo };
