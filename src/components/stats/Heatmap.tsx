@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { Await } from '@/components/ui/Await';
@@ -14,7 +14,6 @@ import { goalsMet } from '@/lib/tracking/progress';
 import { useMonthHistory } from '@/lib/tracking/useHistory';
 import { statsText, WEEKDAY_LETTERS } from '@/strings/stats';
 import { HeatmapDay } from './HeatmapDay';
-import { Streak } from './Streak';
 
 export const calendar = lazyResource(() => import('react-native-calendars/src/calendar'));
 
@@ -35,7 +34,7 @@ function WeekdayLetters() {
   );
 }
 
-export function Heatmap({ date }: { date: DateKey }) {
+export function Heatmap({ date, children }: { date: DateKey; children: ReactNode }) {
   const [turnedTo, setTurnedTo] = useState<DateKey>();
   const shown = turnedTo ?? firstOfMonth(date);
   const history = useMonthHistory(shown);
@@ -49,7 +48,7 @@ export function Heatmap({ date }: { date: DateKey }) {
 
   return (
     <Card padded title={statsText.consistency} note={statsText.calendarNote}>
-      <Streak date={date} />
+      {children}
       <View style={layout.row}>
         <IconButton outlined icon={BACKWARD} label={statsText.previousMonth} onPress={() => turn(-1)} />
         <Text aria-live="polite" align="center" style={layout.fill}>

@@ -1,12 +1,10 @@
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
-import type { DateKey } from '@/lib/time/dateKey';
-import { useStreak } from '@/lib/tracking/useStreak';
+import type { StreakState } from '@/lib/tracking/useStreak';
 import { common } from '@/strings/common';
 import { statsText } from '@/strings/stats';
 
-export function Streak({ date }: { date: DateKey }) {
-  const { days, failed, retry } = useStreak(date);
+export function Streak({ days, failed, retry }: StreakState) {
   if (failed) return <Banner failure text={common.readFailed} action={{ label: common.retry, run: retry }} />;
   return (
     <Text testID="streak" variant="strong" aria-busy={days === undefined}>
