@@ -11,6 +11,7 @@ const entries = entriesOf({ ...RICH_DATA, settings: { ...RICH_DATA.settings, sho
 const LAUNCHES = [
   ['Home', '/', entries, (page) => page.getByTestId('next-prayer'), []],
   ['onboarding', '/', {}, (page) => page.getByRole('heading').first(), []],
+  ['the Quran index', '/quran', entries, (page) => page.getByTestId('surah-1'), []],
   ['the resumed ayah', '/quran/18?ayah=10', entries, (page) => page.getByTestId('ayah-18-10').first(), QURAN_TEXT],
 ];
 

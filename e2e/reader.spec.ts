@@ -3,6 +3,7 @@ import { expect, saved, test } from './support/app';
 import {
   ayah,
   button,
+  closeSheet,
   drawnSize,
   lastPlace,
   open,
@@ -62,6 +63,33 @@ test('killing the app after scrolling to 2:282 resumes there', async ({ page }) 
   await page.goto('/quran');
   await page.getByTestId('resume').click();
   await expect(ayah(page, 2, 282)).toBeInViewport();
+});
+
+test('a reload keeps a place that was reached just before a sheet opened', async ({ page }) => {
+  await open(page, 18, 10);
+  await ayah(page, 18, 12).evaluate(async (run) => {
+    const view = run.closest('[data-testid=reader-scroll]');
+    view.scrollTop += run.getBoundingClientRect().top - view.getBoundingClientRect().top;
+    await new Promise((scrolled) => view.addEventListener('scroll', scrolled));
+    document.querySelector('[aria-label="خيارات القراءة"]').click();
+  });
+  await closeSheet(page);
+  await expect(page).toHaveURL(/ayah=12&/);
+  await page.reload();
+  await expect(ayah(page, 18, 12)).toBeInViewport();
+});
+
+test.describe('when the text cannot be read', () => {
+  test.use({ expectedErrors: /Failed to load resource/ });
+
+  test('the reader says so, keeps a way back, and opens on a retry', async ({ page }) => {
+    await page.route(/quran_text/, (route) => route.abort(), { times: 1 });
+    await page.goto('/quran/18?ayah=10');
+    await expect(page.getByText('تعذّر فتح هذا المحتوى')).toBeVisible();
+    await expect(button(page, 'رجوع')).toBeVisible();
+    await button(page, 'أعد المحاولة').click();
+    await expect(ayah(page, 18, 10)).toBeInViewport();
+  });
 });
 
 test('a look-up leaves the earlier reading one tap away', async ({ page }) => {

@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ResumeCard } from '@/components/quran/ResumeCard';
-import { prepareReader } from '@/components/reader/prepareReader';
 import { List } from '@/components/ui/List';
 import { Message } from '@/components/ui/Message';
 import { Segments } from '@/components/ui/Segments';
@@ -47,9 +46,6 @@ export function QuranIndex() {
     ...useSavedEntries(quran.index.recent, readingPlaces),
   ];
   const juz = useJuzEntries();
-
-  // Whoever opens the index is about to read.
-  useEffect(prepareReader, []);
 
   return (
     <List

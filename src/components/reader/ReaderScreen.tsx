@@ -1,10 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { UnknownPlace } from '@/components/quran/UnknownPlace';
-import { Await } from '@/components/ui/Await';
+import { AwaitScreen } from '@/components/ui/AwaitScreen';
 import { parseAddress, type TypedAddress } from '@/lib/quran/reader/address';
 import { idOf, pageOf } from '@/lib/quran/structure';
 import { measuredMushaf } from '@/lib/quran/typeset/loadMushaf';
+import { quran } from '@/strings/quran';
 import { Reader } from './Reader';
 import type { OnSettled } from './VisitKeeper';
 
@@ -37,8 +38,8 @@ export function ReaderScreen() {
   const { address, count } = opened;
   if ('problem' in address) return <UnknownPlace problem={address.problem} />;
   return (
-    <Await resource={measuredMushaf}>
+    <AwaitScreen title={quran.title} parent="/quran" resource={measuredMushaf}>
       {(mushaf) => <Reader key={count} mushaf={mushaf} arrival={address} onSettled={onSettled} />}
-    </Await>
+    </AwaitScreen>
   );
 }

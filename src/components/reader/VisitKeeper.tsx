@@ -1,5 +1,5 @@
 import { useIsFocused, useSegments } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { onForegroundChange } from '@/lib/device/foreground';
 import { useScreenAwake } from '@/lib/device/useScreenAwake';
 import type { Visit } from '@/lib/quran/reader/visit';
@@ -28,10 +28,16 @@ export function VisitKeeper({ visit, onSettled }: { visit: Visit; onSettled: OnS
     };
   }, [visit, shown]);
 
-  const settle = useEffectEvent(() => onSettled(visit.currentPlace()));
+  const settledAt = useRef(visit.store.getState());
+  const settle = useEffectEvent(() => {
+    if (settledAt.current === visit.store.getState()) return;
+    settledAt.current = visit.store.getState();
+    onSettled(visit.currentPlace());
+  });
   useEffect(() => {
     if (!focused) return undefined;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    // The place may have moved just before a sheet opened, or behind it.
+    let timer = setTimeout(settle, SETTLED_AFTER_MS);
     const stopWatching = visit.store.subscribe(() => {
       clearTimeout(timer);
       timer = setTimeout(settle, SETTLED_AFTER_MS);

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { MiniPlayer } from '@/components/listen/MiniPlayer';
+import { prepareReader } from '@/components/reader/prepareReader';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +20,13 @@ const TABS = [
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const colors = useTheme();
+
+  function open(route: (typeof TABS)[number]['route']) {
+    navigation.navigate(route);
+    // Whoever turns to the index is about to read.
+    if (route === 'quran') prepareReader();
+  }
+
   return (
     <View>
       <MiniPlayer />
@@ -28,13 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             const selected = state.routes[state.index]?.name === route;
             const tone = selected ? 'action' : 'textSecondary';
             return (
-              <Touchable
-                key={route}
-                role="tab"
-                aria-selected={selected}
-                onPress={() => navigation.navigate(route)}
-                style={styles.tab}
-              >
+              <Touchable key={route} role="tab" aria-selected={selected} onPress={() => open(route)} style={styles.tab}>
                 <View style={[styles.pill, selected && { backgroundColor: colors.actionTint }]}>
                   <Icon name={selected ? icon : `${icon}-outline`} tone={tone} />
                 </View>

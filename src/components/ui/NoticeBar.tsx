@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { dismissNotice, noticeStore } from '@/lib/notices/notices';
 import { common } from '@/strings/common';
@@ -12,9 +13,11 @@ import { Text } from './Text';
 
 const BRIEF_MS = 2500;
 const LONG_MS = 8000;
+const ABOVE_TABS_AND_PLAYER = 136;
 
 export function NoticeBar() {
   const colors = useTheme();
+  const insets = useSafeAreaInsets();
   const notice = useStore(noticeStore);
 
   useEffect(() => {
@@ -32,7 +35,7 @@ export function NoticeBar() {
   }
 
   return (
-    <View style={styles.anchor}>
+    <View style={[styles.anchor, { bottom: insets.bottom + ABOVE_TABS_AND_PLAYER }]}>
       <View
         role={failure ? 'alert' : 'status'}
         testID="notice"
@@ -56,7 +59,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: size.pageMargin,
     end: size.pageMargin,
-    bottom: 104,
     pointerEvents: 'box-none',
   },
   bar: {

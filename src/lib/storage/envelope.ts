@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { salvage } from './salvage';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 const envelopeSchema = z.object({ v: z.int().min(1), data: z.unknown() });
 
 export const seal = (data: unknown): string => JSON.stringify({ v: STORAGE_VERSION, data });
 
-export interface Unsealed<T> {
+interface Unsealed<T> {
   value: T;
   condition: 'sound' | 'damaged' | 'newer';
 }
