@@ -131,9 +131,9 @@ test('the slider and a new width keep the ayah in view, and the size is remember
 
 test('reading carries on into the surahs on either side', async ({ page }) => {
   await open(page, 19, 1);
-  for (let press = 0; press < 2; press++) await page.keyboard.press('PageUp', { delay: 600 });
+  for (let press = 0; press < 2; press++) await page.keyboard.press('PageUp');
   await expect(page.getByTestId('reader-header')).toContainText('سورة الكهف');
-  for (let press = 0; press < 3; press++) await page.keyboard.press('PageDown', { delay: 600 });
+  for (let press = 0; press < 3; press++) await page.keyboard.press('PageDown');
   await expect(page.getByTestId('reader-header')).toContainText('سورة مريم');
 });
 

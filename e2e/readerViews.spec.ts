@@ -123,6 +123,16 @@ test('an arrow key moves flowing text by one line', async ({ page }) => {
   await expect.poll(top).toBe(y);
 });
 
+test('keys pressed within one frame all count', async ({ page }) => {
+  await open(page, 18, 10);
+  const { y, height } = await ayah(page, 18, 12).boundingBox();
+  await page.evaluate(() => {
+    for (const key of ['PageDown', 'ArrowDown', 'ArrowDown', 'PageUp', 'ArrowDown', 'ArrowUp'])
+      window.dispatchEvent(new KeyboardEvent('keydown', { key }));
+  });
+  await expect.poll(async () => (await ayah(page, 18, 12).boundingBox()).y).toBe(y - 2 * height);
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, isMobile: true });
 

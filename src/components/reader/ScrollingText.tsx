@@ -74,16 +74,14 @@ export function ScrollingText({
     if (glideTo !== undefined) scrollView.current?.scrollTo({ y: glideTo, animated: true });
   });
 
-  const scrollBy = (distance: number) =>
-    scrollView.current?.scrollTo({ y: driver.offset() + distance, animated: false });
   const line = lineHeightAt(fontSize);
   const screenful = Math.max(line, height - 3 * line);
   useKeyboardKeys(
     {
-      ArrowDown: () => scrollBy(line),
-      ArrowUp: () => scrollBy(-line),
-      PageDown: () => scrollBy(screenful),
-      PageUp: () => scrollBy(-screenful),
+      ArrowDown: () => scroller.stepBy(line),
+      ArrowUp: () => scroller.stepBy(-line),
+      PageDown: () => scroller.stepBy(screenful),
+      PageUp: () => scroller.stepBy(-screenful),
     },
     focused,
   );

@@ -28,7 +28,6 @@ export function createScrollDriver(scroller: Scroller) {
   return {
     restLater,
     stop: () => clearTimeout(timer),
-    offset: () => offset,
     isBusy: () => touching || moving,
 
     /** On a phone, events from before a jump can still arrive after it. They must not move the place. */

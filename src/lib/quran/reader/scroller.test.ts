@@ -104,6 +104,20 @@ test('scrolling reaches the first and the last word from the middle', () => {
   }
 });
 
+test('steps that the view has not yet reported land where scrolling the same way does, also at either end', () => {
+  fc.assert(
+    fc.property(words, fc.array(fc.constantFrom(-547, -51, 51, 547), { maxLength: 12 }), (word, steps) => {
+      const [stepped, scrolled] = [openAt(word), openAt(word)];
+      for (const distance of steps) {
+        stepped.scroller.stepBy(distance);
+        scrolled.scrollBy(distance);
+      }
+      expect([stepped.offset, stepped.place]).toEqual([scrolled.offset, scrolled.place]);
+    }),
+    { seed: 6, numRuns: 60 },
+  );
+});
+
 describe('the driver', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());

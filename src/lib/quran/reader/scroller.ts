@@ -59,6 +59,8 @@ export function createScroller({ flow, word, viewportHeight, onPlace }: Scroller
     return end === undefined ? (Math.floor(offset / RUNWAY) + 2) * RUNWAY : end + END_MARGIN;
   }
 
+  const withinContent = (wanted: number) => Math.max(0, Math.min(wanted, contentHeight() - viewport));
+
   function snapshot(): ScrollerState {
     const ahead = drawsAhead ? viewport * 0.75 : 0;
     return {
@@ -74,7 +76,7 @@ export function createScroller({ flow, word, viewportHeight, onPlace }: Scroller
     const shift = TOP_MARGIN - (startWithin(strip, offset - RUNWAY) ?? offset - RUNWAY);
     strip = { ...strip, top: strip.top + shift };
     offset += shift;
-    offset = Math.max(0, Math.min(offset, contentHeight() - viewport));
+    offset = withinContent(offset);
     jump = { offset };
   }
 
@@ -132,20 +134,31 @@ export function createScroller({ flow, word, viewportHeight, onPlace }: Scroller
     onPlace(place, false);
   }
 
+  const isAt = (other: number) => Math.abs(other - offset) < 1;
+
+  function scrolledTo(newOffset: number) {
+    const moved = !isAt(newOffset);
+    offset = newOffset;
+    if (!moved) return;
+    drawsAhead = true;
+    strip = pinAtOffset(strip, offset);
+    held &&= visibleRows().some(({ row }) => holdsWord(row, place));
+    if (!held) place = wordAtTop();
+    strip = pinAtWord(strip, place);
+    publish();
+    onPlace(place, !held && offset + viewport >= store.getState().contentHeight - END_MARGIN);
+  }
+
   return {
     store,
+    scrolledTo,
 
-    scrolledTo(newOffset: number) {
-      const moved = Math.abs(newOffset - offset) >= 1;
-      offset = newOffset;
-      if (!moved) return;
-      drawsAhead = true;
-      strip = pinAtOffset(strip, offset);
-      held &&= visibleRows().some(({ row }) => holdsWord(row, place));
-      if (!held) place = wordAtTop();
-      strip = pinAtWord(strip, place);
-      publish();
-      onPlace(place, !held && offset + viewport >= store.getState().contentHeight - END_MARGIN);
+    /** Moves at once, since the next key can come before the view has reported this one. */
+    stepBy(distance: number) {
+      const target = withinContent(offset + distance);
+      if (isAt(target)) return;
+      jump = { offset: target };
+      scrolledTo(target);
     },
 
     /** Nothing is moving and no finger is down, so the offset may be changed unseen. */
