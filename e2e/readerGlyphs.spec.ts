@@ -55,7 +55,7 @@ for (const [quranFontPt, width] of [
     await seedSettings(page, { quranFontPt });
     for (const [surah, number] of HARD_AYAT.split(' ').map((ref) => ref.split(':').map(Number))) {
       await open(page, surah, number);
-      const selector = `[data-testid=ayah-${surah}-${number}] > [dir]`;
+      const selector = `[data-testid=ayah-${surah}-${number}] > span`;
       const words = await page.locator(selector).evaluateAll(measureWords);
 
       const drawn = words.map(({ text }) => text).join(' ');

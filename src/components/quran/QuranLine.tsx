@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { refOf, type AyahId } from '@/lib/quran/structure';
 import { placeWords, type Line, type Typesetting } from '@/lib/quran/typeset/line';
 import type { Colors } from '@/theme/colors';
 import { RunMarks, type Mark } from './RunMarks';
+import { wordElement } from './wordElement';
 import { SIDE_ROOM, wordStyle } from './wordStyle';
 
 export interface LineTouch {
@@ -41,16 +42,12 @@ function DrawnLine({ typesetting, line, top, height, colors, marks, touch }: Qur
         const content = (
           <>
             {own && own.length > 0 && <RunMarks run={run} marks={own} typesetting={typesetting} colors={colors} />}
-            {run.pieces.map((piece, index) => (
-              <Text
-                key={index}
-                accessible={false}
-                allowFontScaling={false}
-                style={[word, { start: piece.start - run.start - side, width: piece.width + 2 * side }]}
-              >
-                {piece.text}
-              </Text>
-            ))}
+            {run.pieces.map((piece, index) =>
+              wordElement(index, piece.text, word, {
+                start: piece.start - run.start - side,
+                width: piece.width + 2 * side,
+              }),
+            )}
           </>
         );
         if (!touch)

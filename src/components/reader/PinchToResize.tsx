@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layout } from '@/components/ui/layout';
@@ -26,11 +26,11 @@ function pinchGesture() {
     });
 }
 
-export function PinchToResize({ children }: { children: ReactNode }) {
-  const [pinch] = useState(pinchGesture);
+export function PinchToResize({ listening, children }: { listening: boolean; children: ReactNode }) {
+  const gesture = useMemo(() => (listening ? pinchGesture() : Gesture.Race()), [listening]);
   return (
     <GestureHandlerRootView style={layout.fill}>
-      <GestureDetector gesture={pinch} touchAction="pan-y">
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.surface}>
           {children}
         </View>

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LineTouch } from '@/components/quran/QuranLine';
@@ -44,6 +44,8 @@ export function Reader({ mushaf, arrival, onSettled }: ReaderProps) {
   const recitedAyah = useRecitedAyah();
   const marks = useMarks(arrival, recitedAyah);
   const focused = useIsFocused();
+  // What draws nothing waits until the text is on screen.
+  const drawn = useDeferredValue(true, false);
 
   // Taken from the window, so that the first frame is already the right one.
   const window = useWindowDimensions();
@@ -54,9 +56,9 @@ export function Reader({ mushaf, arrival, onSettled }: ReaderProps) {
 
   return (
     <View role="main" style={[layout.fill, { paddingTop: insets.top }]}>
-      <VisitKeeper visit={visit} onSettled={onSettled} />
+      {drawn && <VisitKeeper visit={visit} onSettled={onSettled} />}
       <ReaderHeader visit={visit} controlsShown={controlsShown} />
-      <PinchToResize>
+      <PinchToResize listening={drawn}>
         {view === 'printed' ? (
           <View style={styles.aboveFooter}>
             <Await resource={printedLines}>

@@ -90,6 +90,22 @@ test('however it is scrolled, the screen holds consecutive words with no gap, an
   );
 });
 
+test('opening lays out only what is near, and estimates the start well enough that the view need not jump', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 4500, max: 16_000 }), fontSizes, (word, fontSize) => {
+      const flow = flowAt(fontSize);
+      const rowsOf = jest.spyOn(flow, 'rowsOf');
+      const scroller = createScroller({ flow, word, viewportHeight: VIEWPORT, onPlace: () => undefined });
+      expect(new Set(rowsOf.mock.calls.flat()).size).toBeLessThanOrEqual(6);
+
+      const { jump } = scroller.store.getState();
+      scroller.rested();
+      expect(scroller.store.getState().jump).toBe(jump);
+    }),
+    { seed: 7, numRuns: 60 },
+  );
+});
+
 test('scrolling reaches the first and the last word from the middle', () => {
   const view = openAt(wordAt(18, 10), 18);
   for (const [distance, word] of [

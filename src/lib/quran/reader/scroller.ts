@@ -18,6 +18,8 @@ import {
 // Room kept to scroll into, above and below: some fifty pages. It is renewed at rest, long before it runs out.
 const RUNWAY = 60_000;
 const END_LOOKAHEAD = 8_000;
+// On opening, a start further up than this is only estimated, since finding it lays out every page between.
+const EXACT_START_WITHIN = 16_000;
 const TOP_MARGIN = 8;
 /** Lets the last line clear the reader's controls. */
 const END_MARGIN = 72;
@@ -55,7 +57,7 @@ export function createScroller({ flow, word, viewportHeight, onPlace }: Scroller
     rowsBetween(strip, offset, offset + viewport).filter(({ row, top }) => top + row.height / 2 >= offset);
 
   function contentHeight() {
-    const end = endWithin(strip, offset + END_LOOKAHEAD);
+    const end = endWithin(strip, offset + (drawsAhead ? END_LOOKAHEAD : 2 * viewport));
     return end === undefined ? (Math.floor(offset / RUNWAY) + 2) * RUNWAY : end + END_MARGIN;
   }
 
@@ -72,8 +74,8 @@ export function createScroller({ flow, word, viewportHeight, onPlace }: Scroller
   }
 
   /** Shifts every offset alike, so that the runway, or else the Quran's start, begins at zero. */
-  function rebase() {
-    const shift = TOP_MARGIN - (startWithin(strip, offset - RUNWAY) ?? offset - RUNWAY);
+  function rebase(start: number | undefined) {
+    const shift = TOP_MARGIN - (start ?? offset - RUNWAY);
     strip = { ...strip, top: strip.top + shift };
     offset += shift;
     offset = withinContent(offset);
@@ -92,7 +94,8 @@ export function createScroller({ flow, word, viewportHeight, onPlace }: Scroller
     offset = offsetShowing(target);
     place = target;
     held = true;
-    rebase();
+    const above = strip.flow.roughHeightAbove(strip.block);
+    rebase(above < EXACT_START_WITHIN ? startWithin(strip, offset - RUNWAY) : Math.max(-above, offset - RUNWAY));
   }
 
   openAt(word);
@@ -165,10 +168,10 @@ export function createScroller({ flow, word, viewportHeight, onPlace }: Scroller
     rested() {
       drawsAhead = true;
       const start = startWithin(strip, offset - RUNWAY);
-      // Unmeasured notes make a distant start inexact, which matters only as it comes near.
+      // Estimates and unmeasured notes make a distant start inexact, which matters only as it comes near.
       const misplaced =
         start === undefined ? offset < RUNWAY / 2 : Math.abs(start - TOP_MARGIN) > Math.max(1, (offset - start) / 10);
-      if (misplaced) rebase();
+      if (misplaced) rebase(start);
       publish();
     },
 

@@ -10,6 +10,8 @@ export interface Flow {
   blockCount: number;
   blockOf(word: WordId): number;
   rowsOf(block: number): Row[];
+  /** The height of all that comes before a block, estimated without laying any of it out. */
+  roughHeightAbove(block: number): number;
 }
 
 // A paragraph is one surah's part of one page. Al-Fatiha's basmala stands alone, as every other does.
@@ -40,12 +42,19 @@ function blockRows(
   ];
 }
 
+// A word's share of a line, in em, with its gap and its share of headings and page ends.
+const MEAN_WORD_ROOM = 2.07;
+
+const roughLinesHeight = ({ mushaf, fontSize, width }: Typesetting, ayat: number) =>
+  Math.round((firstWordOf(mushaf, ayat) * MEAN_WORD_ROOM * fontSize) / width) * lineHeightAt(fontSize);
+
 export function flowingText(typesetting: Typesetting): Flow {
   const blocks = new Map<number, Row[]>();
   return {
     typesetting,
     blockCount: paragraphStarts.length,
     blockOf: (word) => indexOfSpan(paragraphStarts, ayahOfWord(typesetting.mushaf, word)),
+    roughHeightAbove: (block) => roughLinesHeight(typesetting, itemAt(paragraphStarts, block)),
     rowsOf(block) {
       let rows = blocks.get(block);
       if (!rows) {
@@ -68,6 +77,7 @@ export function ayahByAyah(typesetting: Typesetting, noteHeights: ReadonlyMap<Ay
     typesetting,
     blockCount: AYAH_COUNT,
     blockOf: (word) => ayahOfWord(typesetting.mushaf, word),
+    roughHeightAbove: (ayah) => roughLinesHeight(typesetting, ayah) + ayah * UNMEASURED_NOTES_HEIGHT,
     rowsOf(ayah) {
       const height = noteHeights.get(ayah) ?? UNMEASURED_NOTES_HEIGHT;
       let block = blocks.get(ayah);
