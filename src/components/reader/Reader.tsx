@@ -1,10 +1,11 @@
 import { router, useIsFocused } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LineTouch } from '@/components/quran/QuranLine';
 import { Await } from '@/components/ui/Await';
 import { layout } from '@/components/ui/layout';
+import { useFirstFrameDrawn } from '@/components/ui/useFirstFrameDrawn';
 import { useRecitedAyah } from '@/lib/audio/recitation';
 import { haptics } from '@/lib/device/haptics';
 import { ayahQuery } from '@/lib/quran/links';
@@ -44,8 +45,7 @@ export function Reader({ mushaf, arrival, onSettled }: ReaderProps) {
   const recitedAyah = useRecitedAyah();
   const marks = useMarks(arrival, recitedAyah);
   const focused = useIsFocused();
-  // What draws nothing waits until the text is on screen.
-  const drawn = useDeferredValue(true, false);
+  const drawn = useFirstFrameDrawn();
 
   // Taken from the window, so that the first frame is already the right one.
   const window = useWindowDimensions();
@@ -69,7 +69,7 @@ export function Reader({ mushaf, arrival, onSettled }: ReaderProps) {
           <ScrollingText key={view} {...shared} height={height} byAyah={view === 'byAyah'} />
         )}
       </PinchToResize>
-      {controlsShown && <ReaderFooter onTurn={view === 'printed' ? visit.turnPage : undefined} />}
+      {controlsShown && <ReaderFooter filled={drawn} onTurn={view === 'printed' ? visit.turnPage : undefined} />}
     </View>
   );
 }

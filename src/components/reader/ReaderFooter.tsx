@@ -11,23 +11,31 @@ import { quran } from '@/strings/quran';
 import { useTheme } from '@/theme/appearance';
 import { gap, size } from '@/theme/metrics';
 
-/** Today's pages against the goal, and the ways to move. It floats over the text's foot. */
-export function ReaderFooter({ onTurn }: { onTurn?: (by: number) => void }) {
-  const colors = useTheme();
+type OnTurn = (by: number) => void;
+
+function Controls({ onTurn }: { onTurn?: OnTurn }) {
   const { done, goal } = useDailyProgress(useToday()).pages;
   return (
-    <View style={[styles.footer, { backgroundColor: colors.page, borderColor: colors.outline }]}>
-      <View style={[layout.column, styles.controls]}>
-        <View style={styles.wird}>
-          <Text variant="caption" tone="textSecondary" testID="pages-today" maxFontSizeMultiplier={1.1}>
-            {quran.reader.wirdProgress(done, goal)}
-          </Text>
-          <ProgressBar label={quran.reader.wird} done={done} goal={goal} />
-        </View>
-        {onTurn && <IconButton icon={BACKWARD} label={quran.reader.previousPage} onPress={() => onTurn(-1)} />}
-        {onTurn && <IconButton icon={ONWARD} label={quran.reader.nextPage} onPress={() => onTurn(1)} />}
-        <IconButton icon="list-outline" label={quran.goTo.title} onPress={() => router.push('/sheet/go-to')} />
+    <View style={[layout.column, styles.controls]}>
+      <View style={styles.wird}>
+        <Text variant="caption" tone="textSecondary" testID="pages-today" maxFontSizeMultiplier={1.1}>
+          {quran.reader.wirdProgress(done, goal)}
+        </Text>
+        <ProgressBar label={quran.reader.wird} done={done} goal={goal} />
       </View>
+      {onTurn && <IconButton icon={BACKWARD} label={quran.reader.previousPage} onPress={() => onTurn(-1)} />}
+      {onTurn && <IconButton icon={ONWARD} label={quran.reader.nextPage} onPress={() => onTurn(1)} />}
+      <IconButton icon="list-outline" label={quran.goTo.title} onPress={() => router.push('/sheet/go-to')} />
+    </View>
+  );
+}
+
+/** Today's pages against the goal, and the ways to move. It floats over the text's foot. */
+export function ReaderFooter({ filled, onTurn }: { filled: boolean; onTurn?: OnTurn }) {
+  const colors = useTheme();
+  return (
+    <View style={[styles.footer, { backgroundColor: colors.page, borderColor: colors.outline }]}>
+      {filled && <Controls onTurn={onTurn} />}
     </View>
   );
 }

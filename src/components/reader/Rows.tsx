@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QuranLine, type LineTouch } from '@/components/quran/QuranLine';
 import type { Mark } from '@/components/quran/RunMarks';
+import { useFirstFrameDrawn } from '@/components/ui/useFirstFrameDrawn';
 import { bottomOf, type PlacedRow } from '@/lib/quran/reader/strip';
 import { AYAH_COUNT, type AyahId } from '@/lib/quran/structure';
 import type { Typesetting } from '@/lib/quran/typeset/line';
@@ -26,15 +27,17 @@ interface RowsProps {
 export function Rows({ rows, typesetting, marks, touch, continues = false, onNotesHeight }: RowsProps) {
   const colors = useTheme();
   const { mushaf, width } = typesetting;
+  const speaks = useFirstFrameDrawn();
   const drawn: ReactNode[] = [];
 
-  const spoken = (ayah: AyahId, top: number, height: number) => (
-    <SpokenAyah
-      key={`spoken ${ayah}`}
-      {...{ ayah, typesetting, top, height, touch }}
-      bookmarked={marks.some((mark) => mark.ayah === ayah && mark.kind === 'bookmarked')}
-    />
-  );
+  const spoken = (ayah: AyahId, top: number, height: number) =>
+    speaks && (
+      <SpokenAyah
+        key={`spoken ${ayah}`}
+        {...{ ayah, typesetting, top, height, touch }}
+        bookmarked={marks.some((mark) => mark.ayah === ayah && mark.kind === 'bookmarked')}
+      />
+    );
 
   let lastSpoken = -1;
   for (const { row, top } of rows) {
