@@ -1,12 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { expect, saved, test } from './support/app';
-import { ayah, button, closeSheet, open, openSheet, seedSettings, source } from './support/reader';
+import { ayah, button, closeSheet, inAnyFont, open, openSheet, seedSettings, source } from './support/reader';
 
 const sheet = (page) => page.getByRole('dialog');
 const tafsir = (page) => sheet(page).getByTestId('tafsir');
 const clipboard = (page) => () => page.evaluate(() => navigator.clipboard.readText());
-const inAnyFont = (text) =>
-  text.replaceAll('\u0657', '\u064b').replaceAll('\u065e', '\u064c').replaceAll('\u0656', '\u064d');
 
 async function sheetOf(page, surah, number) {
   await open(page, surah, number);
@@ -102,32 +99,4 @@ test('an entry that several ayat share names their range, and is drawn once amon
   await expect(page.getByTestId('tafsir').filter({ hasText: source.muyassar(94, 5) })).toHaveCount(1);
   await openSheet(page, 94, 5);
   await expect(sheet(page).getByRole('heading', { name: 'التفسير الميسر، الآيتان ٥ و٦' })).toBeVisible();
-});
-
-test('2:282 downloads as a sharp image of the whole card, even where the card must scroll', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 480 });
-  await sheetOf(page, 2, 282);
-  await button(page, 'مشاركة صورة').click();
-  const card = page.getByTestId('share-card');
-  await expect(card.getByRole('img')).toHaveAccessibleName(inAnyFont(source.text(2, 282)));
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'شارك الصورة').click()]);
-  expect(download.suggestedFilename()).toBe('ayah-2-282.png');
-
-  const png = readFileSync(await download.path()).toString('base64');
-  const { scale, inkByLine } = await card.evaluate(async (drawn, png) => {
-    const image = await createImageBitmap(new Blob([Uint8Array.from(atob(png), (byte) => byte.charCodeAt(0))]));
-    const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
-    canvas.drawImage(image, 0, 0);
-    const frame = drawn.getBoundingClientRect();
-    const scale = image.width / frame.width;
-    const inkByLine = [...drawn.querySelectorAll('[data-testid=quran-line]')].map((line) => {
-      const { x, y, width, height } = line.getBoundingClientRect();
-      const { data } = canvas.getImageData(...[x - frame.x, y - frame.y, width, height].map((size) => size * scale));
-      return data.filter((red, at) => at % 4 === 0 && red < 128 && data[at + 3] > 0).length / (data.length / 4);
-    });
-    return { scale, inkByLine };
-  }, png);
-  expect(scale).toBeCloseTo(3, 1);
-  expect(inkByLine.length).toBeGreaterThan(10);
-  expect(Math.min(...inkByLine)).toBeGreaterThan(0.01);
 });

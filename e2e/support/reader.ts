@@ -18,6 +18,9 @@ export const source = {
   english: entryIn('translation/json/en/tanzil-sahih'),
 };
 
+export const inAnyFont = (text) =>
+  text.replaceAll('\u0657', '\u064b').replaceAll('\u065e', '\u064c').replaceAll('\u0656', '\u064d');
+
 export const SETTINGS = {
   theme: 'light',
   backgroundId: 'parchment',
