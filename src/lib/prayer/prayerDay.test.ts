@@ -89,6 +89,55 @@ test('the one-seventh rule fills the time that is undefined, and no other', () =
   expect(sunAltitude(BRUSSELS, times.isha)).toBeCloseTo(-17, 1);
 });
 
+// By astronomy-engine 2.1.19. These are days on which the sun only just reaches the angle.
+test.each([
+  [50.85, 4.35, 'Europe/Brussels', '2027-06-01', 'isha', '01:32'],
+  [50.85, 4.35, 'Europe/Brussels', '2027-07-11', 'isha', '01:29'],
+  [52.52, 13.41, 'Europe/Berlin', '2027-07-21', 'isha', '00:54'],
+  [59.91, 10.75, 'Europe/Oslo', '2027-08-19', 'isha', '00:39'],
+  [69.65, 18.96, 'Europe/Oslo', '2027-01-15', 'maghrib', '12:13'],
+  [69.65, 18.96, 'Europe/Oslo', '2027-05-17', 'maghrib', '00:20'],
+  [69.65, 18.96, 'Europe/Oslo', '2027-07-26', 'maghrib', '00:18'],
+])('at %d, %d (%s) on %s, %s is at %s', (lat, lon, tz, date, name, expected) => {
+  expect(clockAt({ lat, lon, tz, country: 'ZZ' }, date, name)).toBe(expected);
+});
+
+const farFromEquator = (latitude) => placesWithin(latitude).filter(({ lat }) => Math.abs(lat) > 48);
+const DAYS_OF_2027 = Array.from({ length: 365 }, (_, day) =>
+  new Date(Date.UTC(2027, 0, day + 1)).toJSON().slice(0, 10),
+);
+
+test('all year, Fajr and Isha are at their angles on just the nights when the sun sinks that far', () => {
+  fc.assert(
+    fc.property(farFromEquator(65), (place) => {
+      const wrongDays = DAYS_OF_2027.filter((date) => {
+        const { fajr, dhuhr, isha } = timesAt(place, date);
+        return [
+          [fajr, -18, dhuhr - 720 * MINUTE],
+          [isha, -17, dhuhr + 720 * MINUTE],
+        ].some(([time, angle, midnight]) => {
+          const beyondAngle = angle - sunAltitude(place, midnight);
+          const atAngle = Math.abs(sunAltitude(place, time) - angle) < 0.15;
+          return Math.abs(beyondAngle) > 0.02 && atAngle !== beyondAngle > 0;
+        });
+      });
+      expect(wrongDays).toEqual([]);
+    }),
+    { numRuns: 12 },
+  );
+});
+
+test('all year, by any method, Isha comes before the next Fajr', () => {
+  const tromso = { lat: 69.65, lon: 18.96, tz: 'Europe/Oslo', country: 'NO' };
+  fc.assert(
+    fc.property(farFromEquator(72), fc.constantFrom(...METHOD_IDS), (place, method) => {
+      const year = DAYS_OF_2027.map((date) => timesAt(place, date, { method }));
+      expect(DAYS_OF_2027.filter((_, day) => year[day].isha >= year[day + 1]?.fajr)).toEqual([]);
+    }),
+    { numRuns: 8, examples: [[tromso, 'ummAlQura']] },
+  );
+});
+
 function expectSixInOrder(times) {
   const moments = TIME_NAMES.map((name) => times[name]);
   expect(moments.every((moment) => moment % MINUTE === 0)).toBe(true);

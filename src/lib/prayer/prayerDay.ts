@@ -37,8 +37,8 @@ function inOrder(times: Times): boolean {
   return moments.every((moment, at) => moment > (moments[at - 1] ?? -Infinity));
 }
 
-/** The timetable of the latitude nearest to `own` that has six times in order, found by halving. */
-function fromNearestLatitude(own: number, timetableAt: (lat: number) => Timetable): Timetable {
+/** The times of the latitude nearest to `own` that has six in order, found by halving. */
+function atNearestLatitude(own: number, timetableAt: (lat: number) => Timetable): Times {
   let lacking = own;
   let sunlit = Math.sign(own) * SUNLIT_LATITUDE;
   while (Math.abs(lacking - sunlit) > LATITUDE_PRECISION) {
@@ -46,7 +46,13 @@ function fromNearestLatitude(own: number, timetableAt: (lat: number) => Timetabl
     if (inOrder(timetableAt(between).times)) sunlit = between;
     else lacking = between;
   }
-  return { times: timetableAt(sunlit).times, estimated: true };
+  return timetableAt(sunlit).times;
+}
+
+/** The days on either side of the midnight sun have a sunrise or a sunset of their own, and keep it. */
+function filledFrom(borrowed: Times, own: Times): Timetable {
+  const mixed = byTimeName((name) => (Number.isNaN(own[name]) ? borrowed[name] : own[name]));
+  return { times: inOrder(mixed) ? mixed : borrowed, estimated: true };
 }
 
 /** The times of a date at the place, with the user's offsets applied last. */
@@ -64,6 +70,8 @@ export function prayerDay(calculation: Calculation, date: DateKey): Timetable {
   }
 
   const own = timetableAt(point.lat);
-  const { times, estimated } = inOrder(own.times) ? own : fromNearestLatitude(point.lat, timetableAt);
+  const { times, estimated } = inOrder(own.times)
+    ? own
+    : filledFrom(atNearestLatitude(point.lat, timetableAt), own.times);
   return { times: byTimeName((name) => times[name] + calculation.offsets[name] * MINUTE_MS), estimated };
 }
