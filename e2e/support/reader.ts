@@ -45,6 +45,8 @@ export const drawnSize = (page, surah, number) =>
 export async function open(page, surah, number) {
   await page.goto(`/quran/${surah}?ayah=${number}`);
   await expect(ayah(page, surah, number)).toBeInViewport({ ratio: 0.9 });
+  // The place is saved a frame after the text is drawn.
+  await expect.poll(() => lastPlace(page)).toBe(`${surah}:${number}:0`);
 }
 
 export async function scrollTo(page, surah, number) {
