@@ -80,14 +80,15 @@ test('every learning screen is usable on a small phone with large text', async (
   }
 });
 
-test('the ayah under the list of Names is set only on reaching it', async ({ page }) => {
+test('the Quran is loaded for the note under the list of Names only on reaching it', async ({ page }) => {
   const requested = [];
   page.on('request', (request) => requested.push(request.url()));
   await page.goto('/learn/names', { waitUntil: 'networkidle' });
   await page.getByRole('button', { name: /^٢/ }).first().hover();
-  expect(requested.filter((url) => url.includes('quran_widths'))).toEqual([]);
+  expect(requested.filter((url) => url.includes('quran_'))).toEqual([]);
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(page.getByTestId('quran-line').first()).toBeVisible({ timeout: 300 });
   }).toPass();
+  await expect(page.getByRole('button', { name: 'نسخ' })).toBeVisible();
 });

@@ -23,9 +23,9 @@ interface ContentsScreenProps {
 
 /** A section's groups, or a group's articles. */
 export function ContentsScreen({ heading, parent, entries, listFirst = false }: ContentsScreenProps) {
-  const introduced = heading.blocks.length > 0;
-  // A list draws its footer at once, and this one is long and sets an ayah.
+  // A list draws its footer at once. This one is long, and needs the Quran's text to be drawn or shared.
   const [nearEnd, setNearEnd] = useState(false);
+  const introduced = heading.blocks.length > 0 && (nearEnd || !listFirst);
   const introduction = (
     <View style={[layout.margins, layout.stack, styles.introduction]}>
       {heading.subtitle ? <Text tone="textSecondary">{heading.subtitle}</Text> : null}
@@ -42,7 +42,7 @@ export function ContentsScreen({ heading, parent, entries, listFirst = false }: 
       <List
         data={entries}
         ListHeaderComponent={introduced && !listFirst ? introduction : null}
-        ListFooterComponent={introduced && listFirst && nearEnd ? introduction : null}
+        ListFooterComponent={introduced && listFirst ? introduction : null}
         onEndReached={() => setNearEnd(true)}
         renderItem={({ item: { title, subtitle, link }, index }) => (
           <Row
