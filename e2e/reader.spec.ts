@@ -90,6 +90,16 @@ test.describe('when the text cannot be read', () => {
     await button(page, 'أعد المحاولة').click();
     await expect(ayah(page, 18, 10)).toBeInViewport();
   });
+
+  test('the ayah sheet says so once, and one retry fills it', async ({ page }) => {
+    await page.route(/quran_text/, (route) => route.abort());
+    await page.goto('/sheet/ayah?surah=18&ayah=10');
+    await expect(page.getByText('تعذّر فتح هذا المحتوى')).toHaveCount(1);
+    await page.unroute(/quran_text/);
+    await button(page, 'أعد المحاولة').click();
+    await expect(button(page, 'ضع علامة')).toBeVisible();
+    await expect(page.getByText('تعذّر فتح هذا المحتوى')).toHaveCount(0);
+  });
 });
 
 test('a look-up leaves the earlier reading one tap away', async ({ page }) => {

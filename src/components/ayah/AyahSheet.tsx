@@ -38,11 +38,17 @@ export function AyahSheet({ id }: { id: AyahId }) {
 
   return (
     <Sheet title={ayahLabel(id)} parent={ayahLink(id)} footer={steps} contentKey={id}>
-      <Await resource={mushafText}>{(text) => <AyahActions id={id} text={text} />}</Await>
-      <View>
-        <QuranPassage first={id} />
-        <AyahTafsir id={id} />
-      </View>
+      <Await resource={mushafText}>
+        {(text) => (
+          <>
+            <AyahActions id={id} text={text} />
+            <View>
+              <QuranPassage first={id} />
+              <AyahTafsir id={id} />
+            </View>
+          </>
+        )}
+      </Await>
     </Sheet>
   );
 }
