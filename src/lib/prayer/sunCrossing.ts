@@ -1,24 +1,25 @@
+import { RADIANS_PER_DEGREE } from '@/lib/places/distance';
 import type { Coordinates } from '@/lib/places/place';
+import { DAY_MS } from '@/lib/time/dateKey';
 
-const RADIANS = Math.PI / 180;
 const J2000 = Date.UTC(2000, 0, 1, 12);
 const ACCEPTED_ERROR_MS = 15_000;
 const PRECISION_MS = 500;
 
 /** Degrees above the horizon, good to about a hundredth (Meeus, Astronomical Algorithms, chapter 25). */
 function sunAltitude({ lat, lon }: Coordinates, moment: number): number {
-  const days = (moment - J2000) / 86_400_000;
-  const anomaly = (357.52911 + 0.98560028 * days) * RADIANS;
+  const days = (moment - J2000) / DAY_MS;
+  const anomaly = (357.52911 + 0.98560028 * days) * RADIANS_PER_DEGREE;
   const centre = 1.9133 * Math.sin(anomaly) + 0.02 * Math.sin(2 * anomaly);
-  const longitude = (280.46077 + 0.98564736 * days + centre) * RADIANS;
-  const obliquity = (23.43929 - 3.56e-7 * days) * RADIANS;
+  const longitude = (280.46077 + 0.98564736 * days + centre) * RADIANS_PER_DEGREE;
+  const obliquity = (23.43929 - 3.56e-7 * days) * RADIANS_PER_DEGREE;
   const declination = Math.asin(Math.sin(obliquity) * Math.sin(longitude));
   const ascension = Math.atan2(Math.cos(obliquity) * Math.sin(longitude), Math.cos(longitude));
-  const hourAngle = (280.46061837 + 360.98564736629 * days + lon) * RADIANS - ascension;
+  const hourAngle = (280.46061837 + 360.98564736629 * days + lon) * RADIANS_PER_DEGREE - ascension;
   const sine =
-    Math.sin(lat * RADIANS) * Math.sin(declination) +
-    Math.cos(lat * RADIANS) * Math.cos(declination) * Math.cos(hourAngle);
-  return Math.asin(sine) / RADIANS;
+    Math.sin(lat * RADIANS_PER_DEGREE) * Math.sin(declination) +
+    Math.cos(lat * RADIANS_PER_DEGREE) * Math.cos(declination) * Math.cos(hourAngle);
+  return Math.asin(sine) / RADIANS_PER_DEGREE;
 }
 
 /** A morning or an evening: from the sun's highest moment to its lowest, before or after. */

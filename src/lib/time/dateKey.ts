@@ -5,7 +5,7 @@ export type DateKey = string;
 
 export const dateKeySchema = z.iso.date();
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** The day that the device's clock shows at `moment`. */
 export function localDateKey(moment: Date): DateKey {
