@@ -1,3 +1,12 @@
+import {
+  Body,
+  EquatorFromVector,
+  GeoVector,
+  Horizon,
+  Observer,
+  RotateVector,
+  Rotation_EQJ_EQD,
+} from 'astronomy-engine';
 import fc from 'fast-check';
 import { withDeviceZone } from '@test/deviceZone';
 import { APIA, BRUSSELS, CAIRO, ISTANBUL, KABUL, MAKKAH, settingsIn } from '@test/places';
@@ -11,20 +20,11 @@ const timesAt = (place, date, choices) => prayerDay(calculationAt(place, setting
 const wallTime = (moment, timeZone) => new Date(moment).toLocaleString('sv', { timeZone });
 const clockAt = (place, date, name) => wallTime(timesAt(place, date)[name], place.tz).slice(11, 16);
 
-/** Degrees, by the Astronomical Almanac's low-precision formulae, which share nothing with adhan's. */
+/** Degrees, from the earth's centre and without refraction, by an ephemeris that shares nothing with ours or adhan's. */
 function sunAltitude({ lat, lon }, moment) {
-  const radians = Math.PI / 180;
-  const days = (moment - Date.UTC(2000, 0, 1, 12)) / 86_400_000;
-  const anomaly = (357.528 + 0.9856003 * days) * radians;
-  const longitude = (280.46 + 0.9856474 * days + 1.915 * Math.sin(anomaly) + 0.02 * Math.sin(2 * anomaly)) * radians;
-  const obliquity = (23.439 - 4e-7 * days) * radians;
-  const declination = Math.asin(Math.sin(obliquity) * Math.sin(longitude));
-  const ascension = Math.atan2(Math.cos(obliquity) * Math.sin(longitude), Math.cos(longitude));
-  const hourAngle = (280.46061837 + 360.98564736629 * days + lon) * radians - ascension;
-  const sine =
-    Math.sin(lat * radians) * Math.sin(declination) +
-    Math.cos(lat * radians) * Math.cos(declination) * Math.cos(hourAngle);
-  return Math.asin(sine) / radians;
+  const time = new Date(moment);
+  const { ra, dec } = EquatorFromVector(RotateVector(Rotation_EQJ_EQD(time), GeoVector(Body.Sun, time, true)));
+  return Horizon(time, new Observer(lat, lon, 0), ra, dec).altitude;
 }
 
 const degrees = (limit) => fc.integer({ min: -limit * 100, max: limit * 100 }).map((hundredths) => hundredths / 100);
